@@ -1,0 +1,21 @@
+/** The built-in columns of the Table and the exports. No custom field may take one of these names. */
+export const COLUMN_NAMES = {
+  scene: 'Scene no.',
+  heading: 'Heading',
+  ie: 'I/E',
+  location: 'Location',
+  timeOfDay: 'Time of day',
+  page: 'Page',
+  scriptPage: 'Script page',
+  category: 'Category',
+  text: 'Element',
+  character: 'Character',
+  note: 'Note',
+  vfxType: 'VFX type',
+  complexity: 'Complexity',
+  vendor: 'Vendor',
+  qty: 'Qty',
+  unitCost: 'Unit cost',
+  days: 'Days',
+  lineTotal: 'Line total',
+};

@@ -1,0 +1,33 @@
+import type { Annotation } from './annotation';
+import { boundsOf } from './geometry';
+import { comparePositions, type ScriptPosition } from './scene';
+
+export const UNASSIGNED = 'Unassigned';
+
+/** A mark drawn around a heading starts a little above it. */
+const HALF_A_LINE = 6;
+
+/** The last of the scenes, which are in script order, that starts at or before the point. */
+export function sceneAt<T extends ScriptPosition>(
+  scenes: readonly T[],
+  page: number,
+  y: number,
+): T | undefined {
+  const point = { startPage: page, startY: y + HALF_A_LINE };
+  let low = 0;
+  let high = scenes.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (comparePositions(scenes[middle], point) <= 0) low = middle + 1;
+    else high = middle;
+  }
+  return scenes[low - 1];
+}
+
+/** A mark goes by its original shape, so that no conversion changes its scene. */
+export function sceneOfMark<T extends ScriptPosition>(
+  scenes: readonly T[],
+  mark: Pick<Annotation, 'page' | 'original'>,
+): T | undefined {
+  return sceneAt(scenes, mark.page, boundsOf(mark.original.rects).y);
+}
