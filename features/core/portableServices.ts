@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Asset } from 'expo-asset';
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
+
+import sample from '@/assets/sample.pdf';
+
+import type { Services } from './services';
+
+/** The device services whose libraries also work in a browser. */
+export const portableServices: Pick<Services, 'preferences' | 'pickPdf' | 'samplePdf' | 'sha256'> =
+  {
+    preferences: AsyncStorage,
+
+    async pickPdf() {
+      // iOS hands over a copy in any case. Android hands over a content URI unless asked for one.
+      const copyToCacheDirectory = Platform.OS === 'android';
+      const { assets } = await getDocumentAsync({
+        type: 'application/pdf',
+        copyToCacheDirectory,
+        base64: false,
+      });
+      return assets?.[0];
+    },
+
+    async samplePdf() {
+      const { localUri, uri } = await Asset.fromModule(sample).downloadAsync();
+      return { name: 'The Last Ferry.pdf', uri: localUri ?? uri };
+    },
+
+    sha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)),
+  };
