@@ -1,0 +1,70 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { newId } from '@/utils/newId';
+import { useStableCallback } from '@/utils/useStableCallback';
+
+/** Stores the text, or returns why it is rejected. One visit to a field keeps one `editId`. */
+export type Commit = (text: string, editId: string) => string | void;
+
+export interface Draft {
+  value: string;
+  error?: string;
+  onChangeText(text: string): void;
+  /** Ends the edit. Returns false if the text was rejected. */
+  finish(): boolean;
+}
+
+const PAUSE_MS = 250;
+const openDrafts = new Set<() => unknown>();
+
+/** Commits whatever is being typed. On a phone, pressing a button doesn't leave the field. */
+export function commitDrafts(): void {
+  openDrafts.forEach((finish) => finish());
+}
+
+/**
+ * Holds what is typed in a field. It is committed on leaving the field, on unmounting, and with
+ * `savesWhileTyping` at each pause. Rejected text leaves the value from before the edit.
+ */
+export function useDraft(value: string, onCommit: Commit, savesWhileTyping: boolean): Draft {
+  const [typed, setTyped] = useState<string>();
+  const [error, setError] = useState<string>();
+  const edit = useRef<{ id: string; before: string; text: string; hasSaved?: boolean }>(undefined);
+  const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const save = useStableCallback((): boolean => {
+    clearTimeout(pause.current);
+    const open = edit.current;
+    if (!open) return true;
+    const reason = onCommit(open.text, open.id) ?? undefined;
+    if (reason && open.hasSaved) onCommit(open.before, open.id);
+    open.hasSaved = !reason;
+    setError(reason);
+    return !reason;
+  });
+
+  const finish = useStableCallback((): boolean => {
+    const isAccepted = save();
+    edit.current = undefined;
+    setTyped(undefined);
+    return isAccepted;
+  });
+
+  useEffect(() => {
+    openDrafts.add(finish);
+    return () => {
+      openDrafts.delete(finish);
+      finish();
+    };
+  }, [finish]);
+
+  function onChangeText(text: string): void {
+    edit.current = { ...(edit.current ?? { id: newId(), before: value }), text };
+    setTyped(text);
+    setError(undefined);
+    clearTimeout(pause.current);
+    if (savesWhileTyping) pause.current = setTimeout(save, PAUSE_MS);
+  }
+
+  return { value: typed ?? value, error, onChangeText, finish };
+}
