@@ -1,0 +1,15 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from '../package.json';
+
+const config: ExpoConfig = {
+  name: 'Slugmark',
+  slug: 'slugmark-browser',
+  version,
+  platforms: ['web'],
+  userInterfaceStyle: 'automatic',
+  web: { bundler: 'metro', output: 'single', favicon: '../assets/icon.png' },
+  plugins: [['expo-router', { root: '../app', sitemap: false }]],
+};
+
+export default config;

@@ -1,0 +1,14 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.join(__dirname, '..')];
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
+  input: path.join(__dirname, '../theme/global.css'),
+  configPath: path.join(__dirname, '../tailwind.config.ts'),
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { create } from 'zustand';
+
+import { notify } from '@/components/overlays/notices';
+import type { PickedFile } from '@/features/core/files/FileStore';
+import { useServices } from '@/features/core/ServicesContext';
+
+/** The file goes to the import screen in memory, so that no link can name one to import. */
+export const useChosenFile = create<{ file?: PickedFile }>(() => ({}));
+
+interface ImportLauncher {
+  pickFile(): Promise<void>;
+  openSample(): Promise<void>;
+}
+
+export function useImportLauncher(): ImportLauncher {
+  const services = useServices();
+  async function launch(choice: Promise<PickedFile | undefined>): Promise<void> {
+    try {
+      const file = await choice;
+      if (!file) return;
+      useChosenFile.setState({ file });
+      router.navigate('/import');
+    } catch (error) {
+      services.crash.captureError(error);
+      notify('The file could not be fetched. Save it to this device and try again.');
+    }
+  }
+  return {
+    pickFile: () => launch(services.pickPdf()),
+    openSample: () => launch(services.samplePdf()),
+  };
+}
