@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { Platform, Pressable, type PressableProps } from 'react-native';
 
 import { FLOATING_SHADOW } from '@/theme/tokens';
 
@@ -15,6 +15,9 @@ export interface IconButtonProps extends Pick<PressableProps, 'onPress' | 'role'
   floating?: boolean;
 }
 
+/** React Native has no pressed state, and a browser allows no selected one on a button. */
+const PRESSED_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
+
 export function IconButton({
   icon,
   label,
@@ -29,7 +32,7 @@ export function IconButton({
     <Pressable
       role={role}
       aria-label={label}
-      aria-checked={checked}
+      {...{ [role === 'button' ? PRESSED_STATE : 'aria-checked']: checked }}
       disabled={disabled}
       onPress={onPress}
       className={`size-touch items-center justify-center rounded-full active:opacity-50 ${ground} ${disabled ? 'opacity-30' : ''}`}

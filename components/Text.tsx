@@ -9,6 +9,7 @@ const VARIANTS = {
   body: 'text-[15px] leading-[20px]',
   caption: 'text-[13px] leading-[18px]',
   label: 'text-[13px] font-semibold leading-[18px]',
+  tiny: 'text-[11px] leading-[14px] tracking-[-0.2px]',
   slug: 'font-slug text-[15px] leading-[20px]',
   script: 'font-script text-[13px] leading-[18px]',
 };

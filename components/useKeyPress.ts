@@ -7,11 +7,10 @@ import { useQuestion } from './overlays/questions';
 /** Hardware keys, while the screen is in front. React Native reports them only in a browser. */
 export function useKeyPress(onKey: (event: KeyboardEvent, isTyping: boolean) => void): void {
   const isFocused = useIsFocused();
-  const handle = useEffectEvent(
-    (event: KeyboardEvent) =>
-      !useQuestion.getState().question &&
-      onKey(event, event.target instanceof Element && event.target.matches('input, textarea')),
-  );
+  const handle = useEffectEvent((event: KeyboardEvent) => {
+    if (useQuestion.getState().question) return;
+    onKey(event, event.target instanceof Element && event.target.matches('input, textarea'));
+  });
   useEffect(() => {
     if (Platform.OS !== 'web' || !isFocused) return undefined;
     const listener = (event: KeyboardEvent): void => handle(event);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { nameKey } from '@/utils/text';
+import { distinctNames } from '@/utils/text';
 
 import { boundsOf } from './geometry';
 import { ANNOTATION_TYPES, geometrySchema, originalShapeSchema } from './shape';
@@ -70,8 +70,12 @@ export type Annotation = z.infer<typeof annotationSchema>;
 
 /** The distinct names in a Character field, as typed. Compare them by `nameKey`. */
 export function characterNames(character: string): string[] {
-  const names = character.split(',').map((name) => name.trim());
-  return [...new Map(names.filter(Boolean).map((name) => [nameKey(name), name])).values()];
+  return character ? distinctNames(character.split(',')) : [];
+}
+
+/** Every name that the marks are tagged with. */
+export function charactersIn(marks: readonly Annotation[]): string[] {
+  return characterNames([...new Set(marks.map(({ character }) => character))].join());
 }
 
 /** Marks in reading order, by their original shapes so that converting one never moves it. */
@@ -86,4 +90,9 @@ export function inScriptOrder(annotations: readonly Annotation[]): Annotation[] 
         (a.age < b.age ? -1 : 1),
     )
     .map(({ mark }) => mark);
+}
+
+/** What to call a mark in a list. */
+export function elementName({ text, note }: Annotation): string {
+  return text || note || 'No text';
 }

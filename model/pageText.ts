@@ -80,3 +80,10 @@ export function sliceLine(line: TextLine, start: number, end: number): TextLine 
 export function characterEdge(line: TextLine, index: number): number {
   return line.edges?.[index] ?? line.x + (line.width * index) / line.text.length;
 }
+
+/** The lines without all that is not script: margin numbers, stars, headers, footers and watermarks. */
+export function scriptPartsOf(lines: readonly TextLine[]): TextLine[] {
+  return lines
+    .map((line) => (line.scriptRange ? sliceLine(line, ...line.scriptRange) : line))
+    .filter(({ text }) => text.trim());
+}

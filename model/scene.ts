@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
 import { newId } from '@/utils/newId';
+import { oncePer } from '@/utils/oncePer';
+
+import type { Rect } from './geometry';
 
 export const INTERIOR_EXTERIOR = ['INT', 'EXT', 'INT/EXT'] as const;
 
@@ -91,4 +94,23 @@ export type Reading = z.infer<typeof readingSchema>;
 
 export function comparePositions(a: ScriptPosition, b: ScriptPosition): number {
   return a.startPage - b.startPage || a.startY - b.startY;
+}
+
+export function headingOf({ heading }: Pick<SceneFields, 'heading'>): string {
+  return heading || 'Untitled scene';
+}
+
+/** "12 INT. KITCHEN - NIGHT". */
+export function sceneTitle(scene: Pick<SceneFields, 'number' | 'heading'>): string {
+  return `${scene.number} ${headingOf(scene)}`;
+}
+
+/** Everyone who speaks, in order of first appearance. */
+export const speakersIn: (scenes: readonly Scene[]) => string[] = oncePer((scenes) => [
+  ...new Set(scenes.flatMap(({ speakers }) => speakers)),
+]);
+
+/** The start of a heading at the usual margin: enough to bring it into view. */
+export function headingRect({ startY }: ScriptPosition): Rect {
+  return { x: 108, y: startY, w: 12, h: 12 };
 }

@@ -31,3 +31,14 @@ export function sceneOfMark<T extends ScriptPosition>(
 ): T | undefined {
   return sceneAt(scenes, mark.page, boundsOf(mark.original.rects).y);
 }
+
+/** A heading this near the top of a page is the first thing on it. */
+const PAGE_TOP = 90;
+
+/** The scene that a page opens with or, before the first heading, the first on the page. */
+export function sceneOpening<T extends ScriptPosition>(
+  scenes: readonly T[],
+  page: number,
+): T | undefined {
+  return sceneAt(scenes, page, PAGE_TOP) ?? (scenes[0]?.startPage === page ? scenes[0] : undefined);
+}

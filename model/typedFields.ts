@@ -11,6 +11,9 @@ type TypedDetail = 'text' | 'note' | 'character' | 'vendor' | (typeof NUMBER_DET
 /** A field of a mark that the user types into, in the sheet or in a Table cell. */
 export type TypedField = TypedDetail | CustomField;
 
+/** A field of a mark that the user chooses from a list. */
+export type ChosenField = 'category' | 'vfxType' | CustomField;
+
 export function isNumberField(field: TypedField): boolean {
   return typeof field === 'string'
     ? NUMBER_DETAILS.some((name) => name === field)
@@ -55,8 +58,16 @@ export function withTypedField(
     return accepted({ ...mark, [field]: read.value, textEdited });
   }
   const read = readCustom(field, typed.trim(), style);
-  if (!read.ok) return read;
-  const custom = { ...mark.custom, [field.id]: read.value };
-  if (read.value === '') delete custom[field.id];
-  return accepted({ ...mark, custom });
+  return read.ok ? accepted(withCustomValue(mark, field, read.value)) : read;
+}
+
+/** An empty value clears the field. */
+export function withCustomValue(
+  mark: Annotation,
+  field: CustomField,
+  value: string | number,
+): Annotation {
+  const custom = { ...mark.custom, [field.id]: value };
+  if (value === '') delete custom[field.id];
+  return { ...mark, custom };
 }

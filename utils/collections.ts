@@ -1,18 +1,10 @@
-interface Identified {
-  id: string;
-}
+import { oncePer } from './oncePer';
 
-const indexes = new WeakMap<readonly Identified[], ReadonlyMap<string, Identified>>();
-
-/** Looks records up by id. The index is built once for each list, which must never be mutated. */
-export function indexById<T extends Identified>(records: readonly T[]): ReadonlyMap<string, T> {
-  let index = indexes.get(records);
-  if (!index) {
-    index = new Map(records.map((record) => [record.id, record]));
-    indexes.set(records, index);
-  }
-  return index as ReadonlyMap<string, T>;
-}
+/** Looks records up by id. The index is built once for each list. */
+export const indexById = oncePer(
+  <T extends { id: string }>(records: readonly T[]): ReadonlyMap<string, T> =>
+    new Map(records.map((record) => [record.id, record])),
+);
 
 export function groupBy<T, Key>(items: Iterable<T>, keyOf: (item: T) => Key): Map<Key, T[]> {
   const groups = new Map<Key, T[]>();

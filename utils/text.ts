@@ -7,3 +7,27 @@ export function nameKey(name: string): string {
 export function countOf(count: number, singular: string, plural: string = `${singular}s`): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
 }
+
+/** Each name once, as it was first spelled, without blanks. */
+export function distinctNames(names: Iterable<string>): string[] {
+  const spellings = new Map<string, string>();
+  for (const name of new Set(names)) {
+    const key = nameKey(name);
+    if (key && !spellings.has(key)) spellings.set(key, name.trim());
+  }
+  return [...spellings.values()];
+}
+
+/** Alphabetical order as people expect it: ROOM 2 before ROOM 10, and É among the Es. */
+export const compareNames: (a: string, b: string) => number = new Intl.Collator(undefined, {
+  numeric: true,
+  sensitivity: 'accent',
+}).compare;
+
+/** The name, numbered if one of the others already has it. */
+export function unusedName(name: string, others: readonly string[]): string {
+  const taken = new Set(others.map(nameKey));
+  let unused = name;
+  for (let copy = 2; taken.has(nameKey(unused)); copy++) unused = `${name} ${copy}`;
+  return unused;
+}

@@ -6,7 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW } from '@/theme/tokens';
 
 /** The pill at the bottom of a screen that holds its main actions. */
-export function FloatingBar({ children }: { children: ReactNode }): ReactElement {
+export function FloatingBar({
+  maxWidth = 420,
+  children,
+}: {
+  maxWidth?: number;
+  children: ReactNode;
+}): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <View
@@ -14,10 +20,7 @@ export function FloatingBar({ children }: { children: ReactNode }): ReactElement
       className="items-center px-3"
       style={{ paddingBottom: Math.max(bottom, 12) }}
     >
-      <View
-        className="w-full max-w-[420px] rounded-pill p-1.5"
-        style={{ boxShadow: FLOATING_SHADOW }}
-      >
+      <View className="w-full rounded-pill p-1.5" style={{ maxWidth, boxShadow: FLOATING_SHADOW }}>
         <View
           pointerEvents="none"
           className="absolute inset-0 overflow-hidden rounded-pill border-line"

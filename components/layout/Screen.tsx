@@ -18,7 +18,7 @@ import { FloatingBar } from './FloatingBar';
 import { HEADER_HEIGHT, HeaderBar, type HeaderProps } from './HeaderBar';
 
 /** Room at the end of the content, so that its last row can scroll clear of the floating bar. */
-const BAR_CLEARANCE = 96;
+export const BAR_CLEARANCE = 96;
 
 interface Props extends HeaderProps {
   /** The contents of the floating bar. */

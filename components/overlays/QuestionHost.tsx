@@ -53,14 +53,15 @@ function ListAnswer({
             Nothing matches.
           </Text>
         }
-        renderItem={({ item: { value, label, detail = '', icon, color } }) => (
+        renderItem={({ item: { value, label, detail = '', icon, color, isAction } }) => (
           <ListRow
-            role="radio"
+            role={isAction ? 'button' : 'radio'}
+            tone={isAction ? 'accent' : undefined}
             title={label}
             details={[detail]}
             icon={icon}
             leading={color && <ColorDot color={color} />}
-            checked={value === selected}
+            checked={isAction ? undefined : value === selected}
             onPress={() => answer(value)}
           />
         )}

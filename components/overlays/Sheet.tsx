@@ -3,12 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FLOATING_SHADOW, RADII, SPACING } from '@/theme/tokens';
+import { FLOATING_SHADOW, RADII } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
 import { InSheetContext } from '../inputs/TextField';
 import { Text } from '../Text';
 import { useDismissKeys } from '../useKeyPress';
+import { useFieldInView } from './useFieldInView';
 
 interface Props {
   title: string;
@@ -43,6 +44,7 @@ export function Sheet({
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const tallest = useSafeAreaFrame().height - top - 48;
+  const { scrollerRef, contentRef, showField } = useFieldInView();
   useDismissKeys(onClose);
   return (
     <View pointerEvents="box-none" className="absolute inset-0 items-center">
@@ -95,10 +97,17 @@ export function Sheet({
             </View>
             <InSheetContext value>
               <BottomSheetScrollView
+                ref={scrollerRef}
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ padding: SPACING.gutter, paddingTop: 6, gap: 18 }}
+                onLayout={showField}
               >
-                {children}
+                <View
+                  ref={contentRef}
+                  collapsable={false}
+                  className="gap-4 px-gutter pb-gutter pt-1"
+                >
+                  {children}
+                </View>
               </BottomSheetScrollView>
             </InSheetContext>
             {footer && (

@@ -12,6 +12,8 @@ export interface Option<T> {
   detail?: string;
   icon?: IconName;
   color?: string;
+  /** It leads somewhere, and is not one of the choices. */
+  isAction?: boolean;
 }
 
 interface Wording {

@@ -2,6 +2,7 @@ import type { Contents, Edit } from '@/features/project/contents';
 import type { Annotation } from '@/model/annotation';
 import type { CustomField } from '@/model/category';
 import { deleting, saving } from '@/model/records';
+import { withCustomValue } from '@/model/typedFields';
 
 /** The marks that hold a value in the field, or that one choice. */
 export function marksHolding(
@@ -15,12 +16,7 @@ export function marksHolding(
 }
 
 function clearing(marks: readonly Annotation[], field: CustomField): Edit['annotations'] {
-  return saving(
-    marks.map((mark) => ({
-      ...mark,
-      custom: Object.fromEntries(Object.entries(mark.custom).filter(([id]) => id !== field.id)),
-    })),
-  );
+  return saving(marks.map((mark) => withCustomValue(mark, field, '')));
 }
 
 /** Saves the field, and clears the values whose choice it no longer has. */

@@ -1,4 +1,9 @@
-import { forEachChunk, type PickedFile, SCRIPTS_FOLDER } from '@/features/core/files/FileStore';
+import {
+  type FileStore,
+  forEachChunk,
+  type PickedFile,
+  SCRIPTS_FOLDER,
+} from '@/features/core/files/FileStore';
 import type { TextEngine } from '@/features/core/pdf/PdfEngine';
 import type { Services } from '@/features/core/services';
 import { throwAsStorageError } from '@/features/core/StorageError';
@@ -36,6 +41,12 @@ async function hashOf({ files, sha256 }: Services, path: string): Promise<string
   await forEachChunk(files, path, async (chunk) => digests.push(...(await sha256(chunk))));
   const hash = await sha256(Uint8Array.from(digests));
   return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+/** Mends a project whose copy of the PDF is missing or damaged. */
+async function replaceCopy(files: FileStore, file: PickedFile, path: string): Promise<void> {
+  await files.remove(path);
+  await files.copyIn(file.uri, path).catch(throwAsStorageError);
 }
 
 export async function readPages(
@@ -81,7 +92,11 @@ export async function importPdf(
     const { projects, settings } = workspace.catalog.getState();
     const existing = projects.findLast((project) => project.pdfHash === pdfHash);
     const choice = existing && !signal.aborted ? await hooks.onRepeat(existing) : 'copy';
-    if (existing && choice === 'open') return { project: existing };
+    if (existing && choice === 'open') {
+      const hasCopy = (await hashOf(services, existing.pdfPath)) === pdfHash;
+      if (!hasCopy) await replaceCopy(files, file, existing.pdfPath);
+      return { project: existing };
+    }
     if (!choice || signal.aborted) return undefined;
 
     const pages = await readPages(pdf, pdfPath, hooks.onProgress);

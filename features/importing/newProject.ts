@@ -6,15 +6,9 @@ import { type Changes, saving } from '@/model/records';
 import { BLANK_REPORT_META } from '@/model/reportMeta';
 import { sceneFrom } from '@/model/scene';
 import { newId } from '@/utils/newId';
+import { unusedName } from '@/utils/text';
 
 type Source = Pick<Project, 'id' | 'fileName' | 'pdfPath' | 'pdfHash'>;
-
-function unusedTitle(title: string, others: readonly Project[]): string {
-  const taken = new Set(others.map((project) => project.title));
-  let unused = title;
-  for (let copy = 2; taken.has(unused); copy++) unused = `${title} ${copy}`;
-  return unused;
-}
 
 /** A project and all of its first records. */
 export function newProject(
@@ -34,7 +28,10 @@ export function newProject(
   return {
     project: {
       ...source,
-      title: unusedTitle(name, others),
+      title: unusedName(
+        name,
+        others.map(({ title }) => title),
+      ),
       pageCount: pages.length,
       pageLabels,
       sceneCount: scenes.length,

@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { ask } from '@/components/overlays/questions';
 import type { PickedFile } from '@/features/core/files/FileStore';
 import { useServices } from '@/features/core/ServicesContext';
-import { allPagesKey } from '@/features/project/pageQueries';
+import { allPagesQuery } from '@/features/project/pageQueries';
 import { goToLibrary, openingRoute } from '@/features/project/routes';
 import { useWorkspace } from '@/features/project/WorkspaceContext';
 import type { Project } from '@/model/project';
@@ -46,7 +46,10 @@ export function useImport(file: PickedFile): Status & { retry(): void } {
       (imported) => {
         if (signal.aborted) return;
         if (!imported) return goToLibrary();
-        queries.setQueryData(allPagesKey(imported.project.id), imported.pages);
+        queries.setQueryData(
+          allPagesQuery(workspace, imported.project.id).queryKey,
+          imported.pages,
+        );
         router.replace(openingRoute(imported.project));
       },
       (error: unknown) => {

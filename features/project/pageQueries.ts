@@ -1,5 +1,7 @@
 import {
+  type FetchQueryOptions,
   keepPreviousData,
+  type QueryClient,
   useQuery,
   useQueryClient,
   type UseQueryOptions,
@@ -8,7 +10,8 @@ import {
 import { useEffect } from 'react';
 
 import { StorageError } from '@/features/core/StorageError';
-import { type PageText, type ScriptPage, scriptPageId } from '@/model/pageText';
+import { type PageText, type ScriptPage, scriptPageId, scriptPagesOf } from '@/model/pageText';
+import { saving } from '@/model/records';
 
 import { useProject } from './ProjectContext';
 import type { Workspace } from './workspace';
@@ -49,15 +52,25 @@ export function useStoredPage(page: number): UseQueryResult<ScriptPage> {
   return query;
 }
 
-export function allPagesKey(projectId: string): string[] {
-  return [projectId, 'pages'];
+export function allPagesQuery(
+  { stored }: Workspace,
+  projectId: string,
+): FetchQueryOptions<PageText[]> {
+  return {
+    queryKey: [projectId, 'pages'],
+    queryFn: async () => (await stored.list('pages', projectId)).sort((a, b) => a.page - b.page),
+  };
 }
 
-export function useAllPages(): UseQueryResult<PageText[]> {
-  const { stored } = useWorkspace();
-  const projectId = useProject(({ project }) => project.id);
-  return useQuery({
-    queryKey: allPagesKey(projectId),
-    queryFn: async () => (await stored.list('pages', projectId)).sort((a, b) => a.page - b.page),
-  });
+/** Stores pages in which detection now tells script from margin numbers differently. */
+export function replacePages(
+  workspace: Workspace,
+  client: QueryClient,
+  projectId: string,
+  changed: readonly PageText[],
+): void {
+  const pages = scriptPagesOf(projectId, changed);
+  workspace.saves.add({ pages: saving(pages) }, projectId);
+  for (const page of pages)
+    client.setQueryData(pageQuery(workspace, projectId, page.page).queryKey, page);
 }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Annotation } from '@/model/annotation';
 import type { Project } from '@/model/project';
 import { type Changes, parseRecord, savedIn, saving } from '@/model/records';
 import type { ViewState } from '@/model/viewState';
@@ -25,6 +26,8 @@ export interface Step {
 export interface ProjectState extends Contents {
   project: Project;
   view: ViewState;
+  /** The mark that is open in Script View. */
+  selectedMarkId?: string;
   undoSteps: readonly Step[];
   redoSteps: readonly Step[];
 }
@@ -45,6 +48,8 @@ export interface ProjectStore extends Pick<
   /** Changes the project's own record, which undo leaves alone. */
   setDetails(details: ProjectDetails): void;
   setView(view: Partial<ViewState>): void;
+  /** Selects a mark and turns to its page, or selects none. */
+  selectMark(mark?: Annotation): void;
 }
 
 export interface ProjectOutlets {
@@ -79,7 +84,11 @@ export function createProjectStore(
       updatedAt: new Date().toISOString(),
     });
     outlets.save({ ...edit, projects: saving([touched]) }, touched);
-    setState({ ...edited, ...history, project: touched });
+    const { selectedMarkId = '' } = getState();
+    const deselection = edit.annotations?.[selectedMarkId] === null && {
+      selectedMarkId: undefined,
+    };
+    setState({ ...edited, ...history, ...deselection, project: touched });
   }
 
   function change(label: string, asked: Edit, joinKey?: string): void {
@@ -116,6 +125,11 @@ export function createProjectStore(
     return step;
   }
 
+  function setView(part: Partial<ViewState>): void {
+    setState({ view: { ...getState().view, ...part } });
+    outlets.rememberView(getState().view);
+  }
+
   return {
     getState,
     getInitialState,
@@ -124,9 +138,10 @@ export function createProjectStore(
     undo: () => retrace('undoSteps', 'redoSteps'),
     redo: () => retrace('redoSteps', 'undoSteps'),
     setDetails: (details) => commit({}, {}, details),
-    setView(part) {
-      setState({ view: { ...getState().view, ...part } });
-      outlets.rememberView(getState().view);
+    setView,
+    selectMark(mark) {
+      if (mark && mark.page !== getState().view.page) setView({ page: mark.page });
+      if (mark?.id !== getState().selectedMarkId) setState({ selectedMarkId: mark?.id });
     },
   };
 }

@@ -4,12 +4,8 @@ import type { Project } from '@/model/project';
 
 type ProjectScreen = 'script' | 'review' | 'table' | 'categories' | 'export';
 
-export function projectRoute(
-  id: string,
-  screen: ProjectScreen,
-  params?: Record<string, string>,
-): Href {
-  return { pathname: `/project/[id]/${screen}`, params: { id, ...params } };
+export function projectRoute(id: string, screen: ProjectScreen): Href {
+  return { pathname: `/project/[id]/${screen}`, params: { id } };
 }
 
 /** A project opens on its script, or on Scene Review until its scenes are confirmed. */

@@ -34,9 +34,12 @@ function incomingValues(table: SQLiteTable): Record<string, SQL> {
 }
 
 export async function openSqlRepository(query: SqlConnection): Promise<Repository> {
-  const db = drizzle(async (statement, values) => ({ rows: await query(statement, values) }), {
-    casing: 'snake_case',
-  });
+  // This driver reads `casing` only from its third argument.
+  const db = drizzle(
+    async (statement, values) => ({ rows: await query(statement, values) }),
+    undefined,
+    { casing: 'snake_case' },
+  );
   const oneAtATime = pLimit(1);
   const inTurn = <T>(work: () => PromiseLike<T>): Promise<T> =>
     oneAtATime(work).catch(throwAsStorageError);

@@ -17,6 +17,8 @@ export interface Script extends Story {
   cues: Cue[];
 }
 
+type ScriptWording = Pick<Script, 'rows' | 'findKeyword'> & { cues: readonly Pick<Cue, 'name'>[] };
+
 /** How many times a writer must do a thing for it to count as their habit. */
 const HABIT = 8;
 
@@ -34,7 +36,7 @@ export function studyScript(
 }
 
 function knowledgeOf(
-  { rows, cues, findKeyword }: Script,
+  { rows, cues, findKeyword }: ScriptWording,
   headings: readonly string[],
 ): ScriptKnowledge {
   let named: string[] | undefined;
@@ -62,7 +64,7 @@ function knowledgeOf(
 
 /** Reads headings' fields in the light of the whole script and its other headings. */
 export function fieldReader(
-  script: Script,
+  script: ScriptWording,
   headings: readonly string[],
 ): (heading: string) => HeadingFields {
   const { findKeyword } = script;

@@ -25,8 +25,9 @@ export function withScriptRanges(
   }
   return pages.map((page) => ({
     ...page,
-    lines: page.lines.map((line) =>
-      whole.has(line) ? line : { ...line, scriptRange: ranges.get(line) ?? [0, 0] },
-    ),
+    lines: page.lines.map((line): TextLine => {
+      if (!whole.has(line)) return { ...line, scriptRange: ranges.get(line) ?? [0, 0] };
+      return line.scriptRange ? { ...line, scriptRange: undefined } : line;
+    }),
   }));
 }

@@ -21,9 +21,9 @@ export async function startPdfium(wasm: Uint8Array | string): Promise<Pdfium> {
   const { pdfium: module } = await init(
     typeof wasm === 'string'
       ? { locateFile: () => wasm }
-      : { wasmBinary: wasm, locateFile: () => '' },
+      : { wasmBinary: new Uint8Array(wasm).buffer, locateFile: () => '' },
   );
-  const call: PdfiumFunctions = module.wasmExports;
+  const call = module.wasmExports as PdfiumFunctions;
   call.PDFiumExt_Init();
   return { call, module, scratch: call.malloc(SCRATCH_BYTES) };
 }
