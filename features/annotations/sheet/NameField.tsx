@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { Chip, ChipStrip } from '@/components/Chip';
+import { useProject, useProjectStore } from '@/features/project/ProjectContext';
+import type { ProjectState } from '@/features/project/projectStore';
+import { type Annotation, charactersIn } from '@/model/annotation';
+import { speakersIn } from '@/model/scene';
+import { indexById } from '@/utils/collections';
+
+import { editMarks } from '../markActions';
+import { MarkField } from '../MarkField';
+import { completeCharacter, completeName } from '../rules/markSearch';
+
+interface Props {
+  mark: Annotation;
+  field: 'character' | 'vendor';
+  label: string;
+}
+
+/** Vendors are earlier entries. Characters start with the scene's speakers. */
+function knownNames({ annotations, scenes }: ProjectState, { mark, field }: Props): string[] {
+  const others = annotations.filter((other) => other[field] && other.id !== mark.id);
+  if (field === 'vendor') return [...new Set(others.map(({ vendor }) => vendor))];
+  const inScene = indexById(scenes).get(mark.sceneId ?? '')?.speakers ?? [];
+  return [...new Set([...inScene, ...charactersIn(others), ...speakersIn(scenes)])];
+}
+
+/** A field for a name, above the names that it may be. */
+export function NameField(props: Props): ReactElement {
+  const { mark, field, label } = props;
+  const store = useProjectStore();
+  const known = useProject((state) => knownNames(state, props));
+  const [typed, setTyped] = useState<string>();
+  const completions = (field === 'character' ? completeCharacter : completeName)(
+    typed ?? mark[field],
+    known,
+  );
+  return (
+    <View>
+      <MarkField
+        markId={mark.id}
+        field={field}
+        label={label}
+        savesWhileTyping
+        autoCorrect={false}
+        autoCapitalize={field === 'character' ? 'characters' : 'words'}
+        onChangeText={setTyped}
+        onDone={() => setTyped(undefined)}
+      />
+      {completions.length > 0 && (
+        <ChipStrip>
+          {completions.map(({ name, text }) => (
+            <Chip
+              key={name}
+              label={name}
+              onPress={() =>
+                editMarks(store, `edit ${label}`, [mark.id], (latest) => ({
+                  ...latest,
+                  [field]: text,
+                }))
+              }
+            />
+          ))}
+        </ChipStrip>
+      )}
+    </View>
+  );
+}
