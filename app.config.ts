@@ -9,7 +9,7 @@ const identity = isProduction
   ? { name: 'Slugmark', scheme: 'slugmark', id: 'app.slugmark' }
   : { name: 'Slugmark Dev', scheme: 'slugmark-dev', id: 'app.slugmark.dev' };
 
-const ICON_GROUND = '#0A4F47';
+export const ICON_GROUND = '#0A4F47';
 
 /** Added by the template and by react-native-blob-util, and never used. */
 const UNUSED_PERMISSIONS = [

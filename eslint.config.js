@@ -40,6 +40,8 @@ module.exports = defineConfig([
   { ignores: ['build/', 'ios/', 'android/', 'test-results/', '**/.expo/', '**/*.generated.ts'] },
   expo,
   {
+    // The dev workspace takes its packages from the root's folder.
+    settings: { 'import/external-module-folders': ['node_modules', '../node_modules'] },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'import/no-cycle': ['error', { ignoreExternal: true }],

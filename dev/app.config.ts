@@ -8,8 +8,8 @@ const config: ExpoConfig = {
   version,
   platforms: ['web'],
   userInterfaceStyle: 'automatic',
-  web: { bundler: 'metro', output: 'single', favicon: '../assets/icon.png' },
-  plugins: [['expo-router', { root: '../app', sitemap: false }]],
+  web: { bundler: 'metro', output: 'single' },
+  plugins: [['expo-router', { sitemap: false }]],
 };
 
 export default config;

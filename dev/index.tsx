@@ -6,7 +6,11 @@ import { AppRoot } from '@/providers/AppRoot';
 
 import { browserServices, connectToDatabase } from './standIns/browserServices';
 
-// For browser tests and the benchmark, which seed and inspect the database.
-Object.assign(globalThis, { slugmark: { services: browserServices, connectToDatabase } });
+declare global {
+  /** For the browser tests and the benchmark, which seed and inspect the database. */
+  var slugmark: { services: typeof browserServices; connectToDatabase: typeof connectToDatabase };
+}
+
+globalThis.slugmark = { services: browserServices, connectToDatabase };
 
 registerRootComponent(() => <AppRoot services={browserServices} />);
