@@ -40,8 +40,6 @@ module.exports = defineConfig([
   { ignores: ['build/', 'ios/', 'android/', 'test-results/', '**/.expo/', '**/*.generated.ts'] },
   expo,
   {
-    // The dev workspace takes its packages from the root's folder.
-    settings: { 'import/external-module-folders': ['node_modules', '../node_modules'] },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
@@ -52,6 +50,7 @@ module.exports = defineConfig([
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
           pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: [],
           'newlines-between': 'always',
         },
       ],

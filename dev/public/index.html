@@ -24,7 +24,23 @@
       textarea {
         field-sizing: content;
       }
+      /* A browser scrolls a clipped view to show a focused field. A phone never does. */
+      [style*='overflow: hidden'],
+      .overflow-hidden {
+        overflow: clip !important;
+      }
     </style>
+    <script>
+      // Chromium takes a quick stroke for a fling even where nothing scrolls, and drops the next tap.
+      addEventListener(
+        'touchmove',
+        (event) =>
+          event.target.closest('[style*="touch-action: none"]') &&
+          !event.target.closest('[role=dialog]') &&
+          event.preventDefault(),
+        { passive: false },
+      );
+    </script>
   </head>
   <body>
     <div id="root"></div>

@@ -84,6 +84,11 @@ export const ScenePanel = memo(function ScenePanel({
     void list.current?.scrollToIndex({ index: Math.max(0, index - 1) });
   }, [index, isLoaded]);
 
+  function toReview(): void {
+    onClose?.();
+    router.navigate(projectRoute(projectId, 'review'));
+  }
+
   return (
     <View
       role="navigation"
@@ -98,7 +103,7 @@ export const ScenePanel = memo(function ScenePanel({
         <Button
           kind="plain"
           label="Review scenes"
-          onPress={() => router.navigate(projectRoute(projectId, 'review'))}
+          onPress={toReview}
         />
         {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
       </View>

@@ -30,7 +30,9 @@ export class App {
   }
 
   field(name: string): Locator {
-    return this.page.getByRole('textbox', { name, exact: true });
+    return this.page
+      .getByLabel(name, { exact: true })
+      .and(this.page.locator('input:visible, textarea:visible'));
   }
 
   /** Types into each field and leaves it. */
