@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withInfoPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -55,4 +56,12 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** expo-dev-client asks for the local network, which only a development build uses. */
+const withoutLocalNetwork: ConfigPlugin = (base) =>
+  withInfoPlist(base, (mod) => {
+    delete mod.modResults.NSBonjourServices;
+    delete mod.modResults.NSLocalNetworkUsageDescription;
+    return mod;
+  });
+
+export default isProduction ? withoutLocalNetwork(config) : config;

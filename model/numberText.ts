@@ -35,9 +35,9 @@ function splitAtDecimal(text: string, style: NumberStyle): [whole: string, place
 /** Reads a number as people type it: with a currency symbol, grouping or a decimal comma. */
 export function parseNumber(typed: string, style: NumberStyle): Parsed<number> {
   const signed = withoutCurrency(typed.normalize('NFKC').trim().toUpperCase(), style.currency);
-  const unsigned = signed.replace(/^[-−–]\s*/, '');
-  const isNegative = unsigned !== signed;
-  const figures = isNegative ? withoutCurrency(unsigned, style.currency) : unsigned;
+  const unsigned = signed.replace(/^[-−–+]\s*/, '');
+  const isNegative = unsigned !== signed && !signed.startsWith('+');
+  const figures = unsigned === signed ? signed : withoutCurrency(unsigned, style.currency);
   const [grouped, places] = splitAtDecimal(figures, style);
   const whole = GROUPED.test(grouped) ? grouped.replace(/\D/g, '') : grouped;
   if (!/^\d+$/.test(whole + places)) {

@@ -4,17 +4,13 @@ import { join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { PdfError } from '@/features/core/pdf/PdfError';
-import { detectScenes } from '@/features/scenes/detection/detectScenes';
 import { sequenceDoubts } from '@/features/scenes/detection/doubts';
-import { studyScript } from '@/features/scenes/detection/script';
-import { DEFAULT_SETTINGS } from '@/model/settings';
 
-import { readPdf } from './readPdf';
+import { scenesOf } from './scenesOf';
 
 async function describe(file: string): Promise<object> {
   try {
-    const script = studyScript(await readPdf(readFileSync(file)), DEFAULT_SETTINGS.headingKeywords);
-    const { scenes, suggestions, reading, pageLabels } = detectScenes(script);
+    const { scenes, suggestions, reading, pageLabels } = await scenesOf(readFileSync(file));
     const inSequence = sequenceDoubts(scenes);
     const flagged = scenes.map((scene, index) => {
       const doubts = scene.doubts.concat(inSequence[index] ?? []);

@@ -43,7 +43,7 @@ export function Sheet({
   children,
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  const tallest = useSafeAreaFrame().height - top - 48;
+  const tallest = Math.max(1, useSafeAreaFrame().height - top - 48);
   const { scrollerRef, contentRef, showField } = useFieldInView();
   useDismissKeys(onClose);
   return (

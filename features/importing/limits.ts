@@ -3,7 +3,7 @@ import { countOf } from '@/utils/text';
 
 const MEGABYTE = 1024 * 1024;
 const MAX_MEGABYTES = 150;
-const MAX_PAGES = 1500;
+export const MAX_PAGES = 1500;
 
 /** Its message names the limit. */
 export class LimitError extends Error {

@@ -89,6 +89,7 @@ export function ZoomablePage(props: Props): ReactElement {
   const [size, setSize] = useState<Size>();
   return (
     <View
+      testID="page-stage"
       className="flex-1"
       // A screen that is out of sight measures as empty, and keeps the size it had.
       onLayout={({ nativeEvent: { layout } }) =>

@@ -100,11 +100,7 @@ export const ScenePanel = memo(function ScenePanel({
         <Text variant="title" role="heading" className="flex-1">
           Scenes
         </Text>
-        <Button
-          kind="plain"
-          label="Review scenes"
-          onPress={toReview}
-        />
+        <Button kind="plain" label="Review scenes" onPress={toReview} />
         {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
       </View>
       <FlashList

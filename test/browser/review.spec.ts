@@ -48,14 +48,12 @@ test.describe('with a doubtful script', () => {
     await app.tap('Make it 15');
     await app.tap('Looks right');
     await expect(app.text('Nothing left to check')).toBeVisible();
-    await app
-      .expectStored('scenes')
-      .toContainEqual(
-        expect.objectContaining({
-          timeOfDay: 'NIGHT',
-          settledDoubts: ['unusualTime', 'numberGap'],
-        }),
-      );
+    await app.expectStored('scenes').toContainEqual(
+      expect.objectContaining({
+        timeOfDay: 'NIGHT',
+        settledDoubts: ['unusualTime', 'numberGap'],
+      }),
+    );
     await page.reload();
     await expect(app.text('4 scenes · 0 omitted · 0 to check')).toBeVisible();
   });

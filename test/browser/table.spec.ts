@@ -258,7 +258,10 @@ test('Settings give the default tool and the currency', async ({ app, page }) =>
   await app
     .expectStored('settings')
     .toMatchObject([
-      { crashReports: false, headingKeywords: expect.arrayContaining([{ keyword: 'EST.', ie: 'EXT' }]) },
+      {
+        crashReports: false,
+        headingKeywords: expect.arrayContaining([{ keyword: 'EST.', ie: 'EXT' }]),
+      },
     ]);
   await app.tap('Back');
   await page.reload();

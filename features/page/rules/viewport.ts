@@ -89,14 +89,16 @@ export function revealing(stage: Stage, view: Viewport, rect: Rect): Viewport {
   const fitting = Math.min(stage.width / rect.w, (height - 2 * CLEARANCE) / rect.h) / fit;
   const zoom = allowedZoom(stage, fitting > 0 ? Math.min(view.zoom, fitting) : view.zoom);
   const scale = fit * zoom;
-  const slid = (offset: number, start: number, length: number, room: number): number =>
-    Math.max(
-      Math.min(offset, room - CLEARANCE - (start + length) * scale),
-      CLEARANCE - start * scale,
+  function slid(offset: number, start: number, length: number, room: number): number {
+    const margin = clamp((room - length * scale) / 2, 0, CLEARANCE);
+    return Math.max(
+      Math.min(offset, room - margin - (start + length) * scale),
+      margin - start * scale,
     );
-  const x =
-    rect.w * scale > stage.width - 2 * CLEARANCE
-      ? (stage.width - rect.w * scale) / 2 - rect.x * scale
-      : slid(view.x, rect.x, rect.w, stage.width);
-  return confined(stage, { zoom, x, y: slid(view.y, rect.y, rect.h, height) });
+  }
+  return confined(stage, {
+    zoom,
+    x: slid(view.x, rect.x, rect.w, stage.width),
+    y: slid(view.y, rect.y, rect.h, height),
+  });
 }

@@ -17,7 +17,8 @@ export function pageFrame(pdfium: Pdfium, page: number, turns: number): PageFram
     [-1, 0, 0, 1, right, -bottom],
     [0, -1, -1, 0, top, right],
   ];
-  const rotation = (pdfium.call.FPDFPage_GetRotation(page) + turns) % 4;
+  // PDFium gives -1 for a page that doesn't say it is one, and reads it all the same.
+  const rotation = (Math.max(0, pdfium.call.FPDFPage_GetRotation(page)) + turns) % 4;
   const sides = [Math.max(1, right - left), Math.max(1, top - bottom)];
   const [width, height] = rotation % 2 ? sides.reverse() : sides;
   return { width, height, matrix: matrices[rotation] };
