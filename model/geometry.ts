@@ -1,13 +1,8 @@
-import { z } from 'zod';
-
 /** In page points, from the top left of the page as displayed, after CropBox and rotation. */
-export const rectSchema = z.object({
-  x: z.number(),
-  y: z.number(),
-  w: z.number().nonnegative(),
-  h: z.number().nonnegative(),
-});
-export type Rect = z.infer<typeof rectSchema>;
+export interface Rect extends Point {
+  w: number;
+  h: number;
+}
 
 export interface Point {
   x: number;

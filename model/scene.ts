@@ -92,10 +92,6 @@ export const readingSchema = z.object({
 });
 export type Reading = z.infer<typeof readingSchema>;
 
-export function comparePositions(a: ScriptPosition, b: ScriptPosition): number {
-  return a.startPage - b.startPage || a.startY - b.startY;
-}
-
 export function headingOf({ heading }: Pick<SceneFields, 'heading'>): string {
   return heading || 'Untitled scene';
 }

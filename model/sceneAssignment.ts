@@ -1,11 +1,15 @@
 import type { Annotation } from './annotation';
 import { boundsOf } from './geometry';
-import { comparePositions, type ScriptPosition } from './scene';
+import type { ScriptPosition } from './scene';
 
 export const UNASSIGNED = 'Unassigned';
 
 /** A mark drawn around a heading starts a little above it. */
 const HALF_A_LINE = 6;
+
+export function comparePositions(a: ScriptPosition, b: ScriptPosition): number {
+  return a.startPage - b.startPage || a.startY - b.startY;
+}
 
 /** The last of the scenes, which are in script order, that starts at or before the point. */
 export function sceneAt<T extends ScriptPosition>(

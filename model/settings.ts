@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { DEFAULT_KEYWORDS } from './defaultKeywords';
 import { INTERIOR_EXTERIOR } from './scene';
 import { ANNOTATION_TYPE_LABELS, ANNOTATION_TYPES } from './shape';
 
@@ -26,13 +27,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 export const DEFAULT_SETTINGS: Settings = {
   id: 'settings',
   currency: '$',
-  headingKeywords: [
-    { keyword: 'INT.', ie: 'INT' },
-    { keyword: 'EXT.', ie: 'EXT' },
-    { keyword: 'INT./EXT.', ie: 'INT/EXT' },
-    { keyword: 'I/E.', ie: 'INT/EXT' },
-    { keyword: 'EST.', ie: 'EXT' },
-  ],
+  headingKeywords: DEFAULT_KEYWORDS,
   defaultTool: 'highlight',
   crashReports: true,
 };

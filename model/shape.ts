@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { rectSchema } from './geometry';
-
 export const ANNOTATION_TYPES = [
   'highlight',
   'underline',
@@ -20,6 +18,13 @@ export const ANNOTATION_TYPE_LABELS: Record<AnnotationType, string> = {
   freehand: 'Freehand',
   textNote: 'Text note',
 };
+
+const rectSchema = z.object({
+  x: z.number(),
+  y: z.number(),
+  w: z.number().nonnegative(),
+  h: z.number().nonnegative(),
+});
 
 /** What is drawn on the page. Each ink path is one stroke, as x, y, x, y… */
 export const geometrySchema = z.object({

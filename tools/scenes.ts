@@ -6,7 +6,7 @@ import { parseArgs } from 'node:util';
 import { PdfError } from '@/features/core/pdf/PdfError';
 import { sequenceDoubts } from '@/features/scenes/detection/doubts';
 
-import { scenesOf } from './scenesOf';
+import { scenesOf } from './node/scenesOf';
 
 async function describe(file: string): Promise<object> {
   try {

@@ -6,6 +6,19 @@ export const indexById = oncePer(
     new Map(records.map((record) => [record.id, record])),
 );
 
+const lastFound = new WeakMap<object, { id: string }>();
+
+/** For a list that changes too often to index. Asking for the same record again costs nothing. */
+export function findById<T extends { id: string }>(
+  records: readonly T[],
+  id: string,
+): T | undefined {
+  const last = lastFound.get(records) as T | undefined;
+  const found = last?.id === id ? last : records.find((record) => record.id === id);
+  if (found) lastFound.set(records, found);
+  return found;
+}
+
 export function groupBy<T, Key>(items: Iterable<T>, keyOf: (item: T) => Key): Map<Key, T[]> {
   const groups = new Map<Key, T[]>();
   for (const item of items) {

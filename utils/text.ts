@@ -18,12 +18,6 @@ export function distinctNames(names: Iterable<string>): string[] {
   return [...spellings.values()];
 }
 
-/** Alphabetical order as people expect it: ROOM 2 before ROOM 10, and É among the Es. */
-export const compareNames: (a: string, b: string) => number = new Intl.Collator(undefined, {
-  numeric: true,
-  sensitivity: 'accent',
-}).compare;
-
 /** The name, numbered if one of the others already has it. */
 export function unusedName(name: string, others: readonly string[]): string {
   const taken = new Set(others.map(nameKey));

@@ -7,7 +7,7 @@ export interface DraftFieldProps extends Omit<TextFieldProps, 'error' | 'onBlur'
   value: string;
   onCommit: Commit;
   savesWhileTyping?: boolean;
-  /** The user has left the field, and its text was accepted. */
+  /** The edit has ended, and its text was accepted. */
   onDone?(): void;
 }
 
@@ -20,7 +20,7 @@ export function DraftField({
   onChangeText,
   ...field
 }: DraftFieldProps): ReactElement {
-  const draft = useDraft(value, onCommit, savesWhileTyping);
+  const draft = useDraft(value, onCommit, savesWhileTyping, onDone);
   return (
     <TextField
       {...field}
@@ -30,7 +30,7 @@ export function DraftField({
         draft.onChangeText(text);
         onChangeText?.(text);
       }}
-      onBlur={() => draft.finish() && onDone?.()}
+      onBlur={draft.finish}
     />
   );
 }

@@ -10,8 +10,7 @@ export interface Draft {
   value: string;
   error?: string;
   onChangeText(text: string): void;
-  /** Ends the edit. Returns false if the text was rejected. */
-  finish(): boolean;
+  finish(): void;
 }
 
 const PAUSE_MS = 250;
@@ -26,7 +25,12 @@ export function commitDrafts(): void {
  * Holds what is typed in a field. It is committed on leaving the field, on unmounting, and with
  * `savesWhileTyping` at each pause. Rejected text leaves the value from before the edit.
  */
-export function useDraft(value: string, onCommit: Commit, savesWhileTyping: boolean): Draft {
+export function useDraft(
+  value: string,
+  onCommit: Commit,
+  savesWhileTyping: boolean,
+  onDone?: () => void,
+): Draft {
   const [typed, setTyped] = useState<string>();
   const [error, setError] = useState<string>();
   const edit = useRef<{ id: string; before: string; text: string; hasSaved?: boolean }>(undefined);
@@ -43,20 +47,19 @@ export function useDraft(value: string, onCommit: Commit, savesWhileTyping: bool
     return !reason;
   });
 
-  const finish = useStableCallback((): boolean => {
-    const isAccepted = save();
+  const finish = useStableCallback(() => {
+    if (save()) onDone?.();
     edit.current = undefined;
     setTyped(undefined);
-    return isAccepted;
   });
 
   useEffect(() => {
     openDrafts.add(finish);
     return () => {
       openDrafts.delete(finish);
-      finish();
+      save();
     };
-  }, [finish]);
+  }, [finish, save]);
 
   function onChangeText(text: string): void {
     edit.current = { ...(edit.current ?? { id: newId(), before: value }), text };

@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW, RADII } from '@/theme/tokens';
+import { useStableCallback } from '@/utils/useStableCallback';
 
 import { IconButton } from '../IconButton';
 import { InSheetContext } from '../inputs/TextField';
@@ -29,6 +30,7 @@ interface Props {
 }
 
 const SLIDE = { duration: 200 };
+const RAISED = { borderRadius: RADII.pill, boxShadow: FLOATING_SHADOW };
 
 /** A bottom sheet cut into sections. It is open for as long as it is mounted. */
 export function Sheet({
@@ -44,6 +46,8 @@ export function Sheet({
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const tallest = Math.max(1, useSafeAreaFrame().height - top - 48);
+  const snapPoints = useMemo(() => [Math.min(height ?? tallest, tallest)], [height, tallest]);
+  const close = useStableCallback(onClose);
   const { scrollerRef, contentRef, showField } = useFieldInView();
   useDismissKeys(onClose);
   return (
@@ -58,7 +62,7 @@ export function Sheet({
       )}
       <View pointerEvents="box-none" className="w-full max-w-[700px] flex-1">
         <BottomSheet
-          snapPoints={[Math.min(height ?? tallest, tallest)]}
+          snapPoints={snapPoints}
           topInset={top}
           enableDynamicSizing={false}
           enableOverDrag={false}
@@ -70,8 +74,8 @@ export function Sheet({
           accessibilityLabel={null}
           handleComponent={null}
           backgroundComponent={null}
-          style={{ borderRadius: RADII.pill, boxShadow: FLOATING_SHADOW }}
-          onClose={onClose}
+          style={RAISED}
+          onClose={close}
         >
           <View
             role="dialog"

@@ -20,7 +20,7 @@ export const browserServices: Services = {
   openRepository: async () => (repository ??= await openSqlRepository(await openExpoConnection())),
   files: browserFiles,
   pdf: {
-    ...createTextEngine(browserFiles, connectWorker),
+    ...createTextEngine(browserFiles, connectWorker, navigator.hardwareConcurrency),
     renderPage: (page, view) => <CanvasPage page={page} {...view} />,
   },
   sharing: browserSharing,

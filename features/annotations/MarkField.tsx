@@ -2,12 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { DraftField, type DraftFieldProps } from '@/components/inputs/DraftField';
-import { useProject, useProjectStore } from '@/features/project/ProjectContext';
+import { useProjectStore } from '@/features/project/ProjectContext';
 import { useNumberStyle } from '@/features/project/WorkspaceContext';
 import { saving } from '@/model/records';
 import { fieldText, isNumberField, type TypedField, withTypedField } from '@/model/typedFields';
 
 import { storedMark } from './markActions';
+import { useMark } from './useMark';
 
 export interface MarkFieldProps extends Omit<DraftFieldProps, 'value' | 'onCommit'> {
   markId: string;
@@ -25,10 +26,7 @@ export const MarkField = memo(function MarkField({
 }: MarkFieldProps): ReactElement {
   const store = useProjectStore();
   const style = useNumberStyle();
-  const value = useProject(() => {
-    const mark = storedMark(store, markId);
-    return mark ? fieldText(mark, field, style) : '';
-  });
+  const value = useMark(markId, (mark) => fieldText(mark, field, style)) ?? '';
 
   function commit(text: string, editId: string): string | undefined {
     const mark = storedMark(store, markId);

@@ -7,6 +7,7 @@ import type { PageText } from '@/model/pageText';
 import { deleting, saving } from '@/model/records';
 import { speakersIn } from '@/model/scene';
 import { ANNOTATION_TYPE_LABELS, type AnnotationType } from '@/model/shape';
+import { findById } from '@/utils/collections';
 import { countOf } from '@/utils/text';
 
 import { converted } from './rules/conversion';
@@ -14,7 +15,7 @@ import { captured, duplicated, fittedToText } from './rules/marks';
 import { wordsOfPage } from './rules/words';
 
 export function storedMark(store: ProjectStore, id: string | undefined): Annotation | undefined {
-  return store.getState().annotations.find((mark) => mark.id === id);
+  return id ? findById(store.getState().annotations, id) : undefined;
 }
 
 /** The marks as they stand once any typing has been committed. */

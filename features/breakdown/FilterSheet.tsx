@@ -12,7 +12,8 @@ import { charactersIn, VFX_TYPE_LABELS, VFX_TYPES } from '@/model/annotation';
 import { sceneTitle, speakersIn } from '@/model/scene';
 import { type Filters, NO_FILTERS } from '@/model/viewState';
 import { indexById } from '@/utils/collections';
-import { compareNames, countOf, nameKey } from '@/utils/text';
+import { countOf, nameKey } from '@/utils/text';
+import { compareNames } from '@/utils/compareNames';
 
 import type { Breakdown } from './useBreakdown';
 

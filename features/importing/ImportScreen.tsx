@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import type { PickedFile } from '@/features/core/files/FileStore';
 import { goToLibrary } from '@/features/project/routes';
 
-import type { Progress } from './importPdf';
+import type { Progress } from './readPages';
 import { useImport } from './useImport';
 import { useChosenFile, useImportLauncher } from './useImportLauncher';
 

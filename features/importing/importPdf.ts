@@ -4,7 +4,6 @@ import {
   type PickedFile,
   SCRIPTS_FOLDER,
 } from '@/features/core/files/FileStore';
-import type { TextEngine } from '@/features/core/pdf/PdfEngine';
 import type { Services } from '@/features/core/services';
 import { throwAsStorageError } from '@/features/core/StorageError';
 import type { Workspace } from '@/features/project/workspace';
@@ -14,13 +13,9 @@ import type { PageText } from '@/model/pageText';
 import type { Project } from '@/model/project';
 import { newId } from '@/utils/newId';
 
-import { checkPageCount, checkSize } from './limits';
+import { checkSize } from './limits';
 import { newProject } from './newProject';
-
-export interface Progress {
-  pagesRead: number;
-  pageCount: number;
-}
+import { type Progress, readPages } from './readPages';
 
 export interface ImportHooks {
   signal: AbortSignal;
@@ -47,26 +42,6 @@ async function hashOf({ files, sha256 }: Services, path: string): Promise<string
 async function replaceCopy(files: FileStore, file: PickedFile, path: string): Promise<void> {
   await files.remove(path);
   await files.copyIn(file.uri, path).catch(throwAsStorageError);
-}
-
-export async function readPages(
-  pdf: TextEngine,
-  path: string,
-  onProgress?: ImportHooks['onProgress'],
-): Promise<PageText[]> {
-  try {
-    const { pageCount } = await pdf.open(path);
-    checkPageCount(pageCount);
-    const pages: PageText[] = [];
-    for (let page = 1; page <= pageCount; page++) {
-      onProgress?.({ pagesRead: page - 1, pageCount });
-      pages.push({ ...(await pdf.getPageInfo(page)), lines: await pdf.getTextLines(page) });
-    }
-    onProgress?.({ pagesRead: pageCount, pageCount });
-    return pages;
-  } finally {
-    pdf.close();
-  }
 }
 
 /** Makes a project of a picked file. If it fails, or resolves to nothing, it leaves nothing behind. */
@@ -116,6 +91,8 @@ export async function importPdf(
     throw error;
   } finally {
     signal.removeEventListener('abort', pdf.close);
+    // After a cancel, the engine may already be starting up for another file.
+    if (!signal.aborted) pdf.close();
     if (!isKept) await files.remove(pdfPath).catch(crash.captureError);
   }
 }

@@ -11,7 +11,8 @@ import { useWorkspace } from '@/features/project/WorkspaceContext';
 import type { Project } from '@/model/project';
 
 import { describeFailure, type ImportFailure } from './importFailure';
-import { importPdf, type Progress } from './importPdf';
+import { importPdf } from './importPdf';
+import { type Progress } from './readPages';
 import { useChosenFile } from './useImportLauncher';
 
 interface Status {

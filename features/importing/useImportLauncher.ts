@@ -16,12 +16,14 @@ interface ImportLauncher {
 export function useImportLauncher(): ImportLauncher {
   const services = useServices();
   async function launch(choice: Promise<PickedFile | undefined>): Promise<void> {
+    services.pdf.prepare();
     try {
       const file = await choice;
-      if (!file) return;
+      if (!file) return services.pdf.close();
       useChosenFile.setState({ file });
       router.navigate('/import');
     } catch (error) {
+      services.pdf.close();
       services.crash.captureError(error);
       notify('The file could not be fetched. Save it to this device and try again.');
     }

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -41,7 +41,7 @@ function ScrubPreview({ page }: { page: number }): ReactElement {
 }
 
 /** Buttons that turn the page, around a scrubber that names the page and scene under the finger. */
-export function Pager({ page, onTurn }: Props): ReactElement {
+export const Pager = memo(function Pager({ page, onTurn }: Props): ReactElement {
   const pageCount = useProject(({ project }) => project.pageCount);
   const [width, setWidth] = useState(0);
   const [scrubbed, setScrubbed] = useState<number>();
@@ -107,4 +107,4 @@ export function Pager({ page, onTurn }: Props): ReactElement {
       {scrubbed !== undefined && <ScrubPreview page={scrubbed} />}
     </View>
   );
-}
+});

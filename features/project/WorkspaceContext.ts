@@ -1,4 +1,4 @@
-import { useLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -18,8 +18,10 @@ export function useSettings(): Settings {
   return useCatalog(({ settings }) => settings);
 }
 
+const decimalSeparator = getLocales()[0].decimalSeparator === ',' ? ',' : '.';
+
 export function useNumberStyle(): NumberStyle {
   const { currency } = useSettings();
-  const decimalSeparator = useLocales()[0].decimalSeparator === ',' ? ',' : '.';
-  return useMemo(() => ({ currency, decimalSeparator }), [currency, decimalSeparator]);
+
+  return useMemo(() => ({ currency, decimalSeparator }), [currency]);
 }

@@ -8,9 +8,8 @@ import {
   savedIn,
   saving,
 } from '@/model/records';
-import { comparePositions } from '@/model/scene';
-import { sceneOfMark } from '@/model/sceneAssignment';
-import { indexById } from '@/utils/collections';
+import { comparePositions, sceneOfMark } from '@/model/sceneAssignment';
+import { findById, indexById } from '@/utils/collections';
 
 export const CONTENT_KINDS = [
   'reviews',
@@ -43,9 +42,9 @@ function withChanges<T extends ContentRecord>(
   const pending = new Map(Object.entries(changes));
   const changed: T[] = [];
   for (const record of records) {
-    const next = pending.has(record.id) ? pending.get(record.id) : record;
-    if (next) changed.push(next);
-    pending.delete(record.id);
+    const next = pending.get(record.id);
+    if (next !== null) changed.push(next ?? record);
+    if (next) pending.delete(record.id);
   }
   for (const added of pending.values()) if (added) changed.push(added);
   const orderOf = (record: T): number => ('order' in record ? record.order : 0);
@@ -75,11 +74,12 @@ function mapEntries(
   ) => unknown,
 ): Edit {
   const kinds = CONTENT_KINDS.flatMap((kind) => {
-    const entries = Object.entries<ContentRecord | null>(edit[kind] ?? {})
-      .map(([id, after]) => [
-        id,
-        replace(kind, indexById<ContentRecord>(contents[kind]).get(id) ?? null, after),
-      ])
+    const records: readonly ContentRecord[] = contents[kind];
+    const asked = Object.entries<ContentRecord | null>(edit[kind] ?? {});
+    const find = (id: string): ContentRecord | undefined =>
+      asked.length > 1 ? indexById(records).get(id) : findById(records, id);
+    const entries = asked
+      .map(([id, after]) => [id, replace(kind, find(id) ?? null, after)])
       .filter(([, value]) => value !== undefined);
     return entries.length > 0 ? [[kind, Object.fromEntries(entries)]] : [];
   });

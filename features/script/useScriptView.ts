@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { commitDrafts } from '@/components/inputs/useDraft';
+import { storedMark } from '@/features/annotations/markActions';
 import type { ShowStep } from '@/features/project/HistoryButtons';
 import { useStoredPage } from '@/features/project/pageQueries';
 import { useProject, useProjectStore } from '@/features/project/ProjectContext';
@@ -38,9 +39,7 @@ export function useScriptView(): ScriptView {
   const pageQuery = useStoredPage(pageNumber);
   const shown = pageQuery.data?.page;
   const marks = useProject(({ annotations }) => annotations.filter(({ page }) => page === shown));
-  const selected = useProject(({ annotations, selectedMarkId }) =>
-    selectedMarkId ? annotations.find(({ id }) => id === selectedMarkId) : undefined,
-  );
+  const selected = useProject(({ selectedMarkId }) => storedMark(store, selectedMarkId));
   const [jumpedId, setJumpedId] = useState('');
   const [jumped, scene] = useProject(({ scenes }) => {
     const target = indexById(scenes).get(jumpedId);

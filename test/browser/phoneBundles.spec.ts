@@ -6,10 +6,10 @@ import { PDFDocument } from 'pdf-lib';
 
 import { webViewConnector } from '@/features/core/pdf/device/webViewBridge';
 import { createTextEngine } from '@/features/core/pdf/textEngine';
-import { readPages } from '@/features/importing/importPdf';
+import { readPages } from '@/features/importing/readPages';
 import { generatedScript } from '@/tools/bench/generatedScript';
-import { readPdf } from '@/tools/readPdf';
 
+import { readPdf } from '../support/readPdf';
 import { memoryFiles } from '../support/services';
 
 const exported = (folder, ending) =>
@@ -60,7 +60,11 @@ async function readOnPhone(page, bytes) {
   await files.copyIn('picked', 'script.pdf');
   const engine = createTextEngine(
     files,
-    webViewConnector((reader) => reader && mountReader(page, reader)),
+    webViewConnector((reader) => {
+      void mountReader(page, reader);
+      return () => {};
+    }),
+    1,
   );
   return readPages(engine, 'script.pdf');
 }

@@ -255,14 +255,12 @@ test('Settings give the default tool and the currency', async ({ app, page }) =>
   await app.tap('Remove EST.');
   await app.tap('Reset keywords');
   await expect(app.text('Slugmark 1.0.0')).toBeVisible();
-  await app
-    .expectStored('settings')
-    .toMatchObject([
-      {
-        crashReports: false,
-        headingKeywords: expect.arrayContaining([{ keyword: 'EST.', ie: 'EXT' }]),
-      },
-    ]);
+  await app.expectStored('settings').toMatchObject([
+    {
+      crashReports: false,
+      headingKeywords: expect.arrayContaining([{ keyword: 'EST.', ie: 'EXT' }]),
+    },
+  ]);
   await app.tap('Back');
   await page.reload();
   await app.open(SAMPLE);

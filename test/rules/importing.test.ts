@@ -4,13 +4,14 @@ import fc from 'fast-check';
 
 import { webViewConnector } from '@/features/core/pdf/device/webViewBridge';
 import { PdfError } from '@/features/core/pdf/PdfError';
-import { createTextEngine, STALL_MS } from '@/features/core/pdf/textEngine';
+import { createTextEngine } from '@/features/core/pdf/textEngine';
+import { STALL_MS } from '@/features/core/pdf/conversation';
 import { describeFailure } from '@/features/importing/importFailure';
 import { importPdf } from '@/features/importing/importPdf';
 import { newProject } from '@/features/importing/newProject';
 import { openWorkspace } from '@/features/project/workspace';
-import { readPdf } from '@/tools/readPdf';
 
+import { readPdf } from '../support/readPdf';
 import { memoryRepository } from '../support/memoryRepository';
 import { detect, HARBOR, importHooks, openedProject, pagesOf } from '../support/scripts';
 import { memoryFiles, testServices } from '../support/services';
@@ -88,7 +89,11 @@ describe('the reader in a WebView', () => {
     const mounted = [];
     const engine = createTextEngine(
       memoryFiles(),
-      webViewConnector((page) => mounted.push(page)),
+      webViewConnector((page) => {
+        mounted.push(page);
+        return () => mounted.pop();
+      }),
+      2,
     );
     return { mounted, outcome: engine.open('any').catch(describeFailure) };
   }
@@ -100,7 +105,7 @@ describe('the reader in a WebView', () => {
       message: 'The text reader stopped responding.',
       canRetry: true,
     });
-    expect(mounted.at(-1)).toBeUndefined();
+    expect(mounted).toEqual([]);
   });
 
   test('fails at once when the system reloads it', async () => {

@@ -6,6 +6,7 @@ export function cannedPdfEngine(pages) {
     open: async () => ({ pageCount: pages.length }),
     getTextLines: async (page) => pages[page - 1].lines,
     getPageInfo: async (page) => pages[page - 1],
+    prepare() {},
     close() {},
     renderPage: () => null,
   };

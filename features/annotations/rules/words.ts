@@ -1,11 +1,6 @@
 import type { Rect } from '@/model/geometry';
-import {
-  characterEdge,
-  linesByRow,
-  type PageText,
-  scriptPartsOf,
-  type TextLine,
-} from '@/model/pageText';
+import type { PageText, TextLine } from '@/model/pageText';
+import { characterEdge, linesByRow, scriptPartsOf } from '@/model/textLine';
 import { leastBy } from '@/utils/collections';
 import { oncePer } from '@/utils/oncePer';
 

@@ -61,7 +61,7 @@ export function AnnotationSheet({ mark, page, height, onSelect }: Props): ReactE
       }
     >
       {page.page === mark.page && <ConvertSection mark={mark} page={page} />}
-      <MarkForm key={mark.id} mark={mark} />
+      <MarkForm key={mark.id} markId={mark.id} />
       <Card>
         <ListRow
           icon="duplicate"

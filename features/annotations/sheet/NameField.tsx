@@ -4,42 +4,51 @@ import { View } from 'react-native';
 import { Chip, ChipStrip } from '@/components/Chip';
 import { useProject, useProjectStore } from '@/features/project/ProjectContext';
 import type { ProjectState } from '@/features/project/projectStore';
-import { type Annotation, charactersIn } from '@/model/annotation';
+import { charactersIn } from '@/model/annotation';
 import { speakersIn } from '@/model/scene';
 import { indexById } from '@/utils/collections';
 
 import { editMarks } from '../markActions';
 import { MarkField } from '../MarkField';
 import { completeCharacter, completeName } from '../rules/markSearch';
+import { useMark } from '../useMark';
 
 interface Props {
-  mark: Annotation;
+  markId: string;
   field: 'character' | 'vendor';
   label: string;
 }
 
 /** Vendors are earlier entries. Characters start with the scene's speakers. */
-function knownNames({ annotations, scenes }: ProjectState, { mark, field }: Props): string[] {
-  const others = annotations.filter((other) => other[field] && other.id !== mark.id);
+function knownNames(
+  { annotations, scenes }: ProjectState,
+  { markId, field }: Props,
+  sceneId: string,
+): string[] {
+  const others = annotations.filter((other) => other[field] && other.id !== markId);
   if (field === 'vendor') return [...new Set(others.map(({ vendor }) => vendor))];
-  const inScene = indexById(scenes).get(mark.sceneId ?? '')?.speakers ?? [];
+  const inScene = indexById(scenes).get(sceneId)?.speakers ?? [];
   return [...new Set([...inScene, ...charactersIn(others), ...speakersIn(scenes)])];
 }
 
 /** A field for a name, above the names that it may be. */
 export function NameField(props: Props): ReactElement {
-  const { mark, field, label } = props;
+  const { markId, field, label } = props;
   const store = useProjectStore();
-  const known = useProject((state) => knownNames(state, props));
+  const [stored, sceneId] = useMark(markId, (mark) => [mark[field], mark.sceneId ?? '']) ?? [
+    '',
+    '',
+  ];
+  const known = useProject((state) => knownNames(state, props, sceneId));
   const [typed, setTyped] = useState<string>();
   const completions = (field === 'character' ? completeCharacter : completeName)(
-    typed ?? mark[field],
+    typed ?? stored,
     known,
   );
   return (
     <View>
       <MarkField
-        markId={mark.id}
+        markId={markId}
         field={field}
         label={label}
         savesWhileTyping
@@ -55,7 +64,7 @@ export function NameField(props: Props): ReactElement {
               key={name}
               label={name}
               onPress={() =>
-                editMarks(store, `edit ${label}`, [mark.id], (latest) => ({
+                editMarks(store, `edit ${label}`, [markId], (latest) => ({
                   ...latest,
                   [field]: text,
                 }))

@@ -1,6 +1,6 @@
 import type { Scene } from '@/model/scene';
 import type { Filters } from '@/model/viewState';
-import { compareNames } from '@/utils/text';
+import { compareNames } from '@/utils/compareNames';
 
 import type { Appearances, Presence } from './appearances';
 import { nameFilter, sceneFilter } from './filtering';

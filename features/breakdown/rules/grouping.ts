@@ -3,7 +3,8 @@ import type { Grouping } from '@/model/reportMeta';
 import { sceneTitle } from '@/model/scene';
 import { UNASSIGNED } from '@/model/sceneAssignment';
 import type { Sort } from '@/model/viewState';
-import { compareNames, nameKey } from '@/utils/text';
+import { nameKey } from '@/utils/text';
+import { compareNames } from '@/utils/compareNames';
 
 import type { Row } from './rows';
 

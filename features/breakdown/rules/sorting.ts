@@ -1,5 +1,6 @@
 import { groupBy } from '@/utils/collections';
-import { compareNames, nameKey } from '@/utils/text';
+import { nameKey } from '@/utils/text';
+import { compareNames } from '@/utils/compareNames';
 
 import type { Column } from './columns';
 import type { Row } from './rows';

@@ -1,5 +1,5 @@
 import { useLayoutState } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { ColorDot } from '@/components/ColorDot';
@@ -22,7 +22,7 @@ interface Props {
 }
 
 /** A tap edits the cell in place or, where it can't be edited, leads to the mark on its page. */
-export function Cell({ row, column, numberStyle }: Props): ReactElement {
+export const Cell = memo(function Cell({ row, column, numberStyle }: Props): ReactElement {
   const store = useProjectStore();
   const { mark, category } = row;
   const { id, name, width, kind, isScript, typed, chosen } = column;
@@ -74,4 +74,4 @@ export function Cell({ row, column, numberStyle }: Props): ReactElement {
       </Text>
     </Pressable>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { ColorDot } from '@/components/ColorDot';
 import { Text } from '@/components/Text';
@@ -16,10 +16,9 @@ import { type Row, totalOf } from '../rules/rows';
 import { Cell } from './Cell';
 import { HeaderCell } from './HeaderCell';
 import { Pinned, SideScrollContext } from './Pinned';
+import { useColumnWindow } from './useColumnWindow';
 
 const RULED = { borderBottomWidth: StyleSheet.hairlineWidth };
-/** The most of the screen's width that the pinned column may take. */
-const PINNED_SHARE = 0.4;
 
 function Line({
   columns: [first, ...rest],
@@ -40,22 +39,24 @@ function Line({
   );
 }
 
-const MarkLine = memo(function MarkLine({
-  row,
-  columns,
-}: {
+interface MarkLineProps {
   row: Row;
   columns: Column[];
-}): ReactElement {
+  inView: Column[];
+}
+
+/** Most cells are off the side of a phone. They follow a moment after those in view, which makes sorting quick. */
+const MarkLine = memo(function MarkLine({ row, columns, inView }: MarkLineProps): ReactElement {
   const numberStyle = useNumberStyle();
+  const lateRow = useDeferredValue<Row | null>(row, null);
+  function cellOf(column: Column): ReactElement {
+    const shown = inView.includes(column) ? row : lateRow;
+    if (!shown) return <View key={column.id} style={{ width: column.width }} />;
+    return <Cell key={column.id} row={shown} column={column} numberStyle={numberStyle} />;
+  }
   return (
     <View testID="table-row">
-      <Line
-        columns={columns}
-        cellOf={(column) => (
-          <Cell key={column.id} row={row} column={column} numberStyle={numberStyle} />
-        )}
-      />
+      <Line columns={columns} cellOf={cellOf} />
     </View>
   );
 });
@@ -91,28 +92,16 @@ interface Props {
   footroom: number;
 }
 
-/** Scrolls both ways under its header. Element comes first and stays in view, since it names the row. */
+/** Scrolls both ways under its header. */
 export function Table({ groups, columns, footroom }: Props): ReactElement {
   const [width, setWidth] = useState(0);
-  const scrolled = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrolled.set(contentOffset.x));
+  const { shown, inView, scrolled, onScroll } = useColumnWindow(columns, width);
   const items = useMemo(
     () =>
       groups.flatMap((group): (Group | Row)[] =>
         group.title ? [group, ...group.rows] : group.rows,
       ),
     [groups],
-  );
-  const shown = useMemo(
-    () =>
-      [...columns]
-        .sort((a, b) => Number(b.id === 'text') - Number(a.id === 'text'))
-        .map((column, index) =>
-          index === 0
-            ? { ...column, width: Math.min(column.width, Math.round(width * PINNED_SHARE)) }
-            : column,
-        ),
-    [columns, width],
   );
 
   return (
@@ -142,6 +131,7 @@ export function Table({ groups, columns, footroom }: Props): ReactElement {
                 cellOf={(column) => <HeaderCell key={column.id} column={column} />}
               />
               <FlashList
+                drawDistance={100}
                 data={items}
                 keyExtractor={(item, index) =>
                   'mark' in item ? `${index} ${item.mark.id}` : item.key
@@ -152,7 +142,7 @@ export function Table({ groups, columns, footroom }: Props): ReactElement {
                 contentContainerStyle={{ paddingBottom: footroom }}
                 renderItem={({ item }) =>
                   'mark' in item ? (
-                    <MarkLine row={item} columns={shown} />
+                    <MarkLine row={item} columns={shown} inView={inView} />
                   ) : (
                     <GroupLine group={item} width={width} />
                   )

@@ -25,7 +25,7 @@ const CHUNK_BYTES = 2 * 1024 * 1024;
 
 /** Reads a file piece by piece, because a whole scan would not fit in Android's heap. */
 export async function forEachChunk(
-  files: FileStore,
+  files: Pick<FileStore, 'size' | 'read'>,
   path: string,
   take: (bytes: Uint8Array<ArrayBuffer>, offset: number, size: number) => Promise<unknown>,
 ): Promise<void> {

@@ -5,6 +5,8 @@ import type { PageText, TextLine } from '@/model/pageText';
 
 /** Reads the text of one PDF at a time. Its methods reject with a `PdfError`. */
 export interface TextEngine {
+  /** Starts up ahead of `open`, while the user is still choosing a file. */
+  prepare(): void;
   open(path: string): Promise<{ pageCount: number }>;
   getTextLines(page: number): Promise<TextLine[]>;
   getPageInfo(page: number): Promise<Omit<PageText, 'lines'>>;

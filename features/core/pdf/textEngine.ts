@@ -1,89 +1,85 @@
+import pLimit from 'p-limit';
+
 import type { PageText } from '@/model/pageText';
+import { chunksOf } from '@/utils/collections';
 
 import { type FileStore, forEachChunk } from '../files/FileStore';
+import { type Conversation, converse } from './conversation';
 import type { TextEngine } from './PdfEngine';
 import { PdfError } from './PdfError';
 import type { ConnectReader, ReaderJob, ReaderReply } from './readerJobs';
 
-const PAGES_PER_JOB = 10;
-/** A reader that says nothing for this long has stalled. */
-export const STALL_MS = 30_000;
+const PAGES_PER_JOB = 6;
+/** More would spend longer starting than reading. */
+const MAX_READERS = 3;
+/** Each reader holds the whole file, so a larger one gets a single reader. */
+const MAX_SHARED_BYTES = 8 * 1024 * 1024;
 
-interface Conversation {
-  ask(job: ReaderJob): Promise<ReaderReply>;
-  end(): void;
-}
-
-function converse(connect: ConnectReader): Conversation {
-  const waiting: ((reply: ReaderReply) => void)[] = [];
-  const connection = connect((reply) => waiting.shift()?.(reply));
-  let hasEnded = false;
-
-  function end(): void {
-    if (!hasEnded) connection.close();
-    hasEnded = true;
-    waiting.splice(0).forEach((answer) => answer({ failure: 'stalled' }));
-  }
-
-  async function ask(job: ReaderJob): Promise<ReaderReply> {
-    if (hasEnded) throw new PdfError('stalled');
-    const timer = setTimeout(end, STALL_MS);
-    const reply = await new Promise<ReaderReply>((answer) => {
-      waiting.push(answer);
-      connection.send(job);
+/** Deals the pages out in batches. Each reader has a second job waiting, so that it never idles. */
+function readAll(readers: readonly Conversation[], pageCount: number): Promise<ReaderReply>[] {
+  const free = [...readers, ...readers];
+  const whenFree = pLimit(free.length);
+  const allPages = Array.from({ length: pageCount }, (_, index) => index + 1);
+  return chunksOf(allPages, PAGES_PER_JOB).map((pages) => {
+    const batch = whenFree(() => {
+      const [reader] = free.splice(0, 1);
+      return reader.ask({ kind: 'read', pages }).finally(() => free.push(reader));
     });
-    clearTimeout(timer);
-    if (reply.failure) throw new PdfError(reply.failure);
-    return reply;
-  }
-
-  return { ask, end };
-}
-
-/** Sends a stored file to a reader in chunks, and fetches its pages a batch ahead of the caller. */
-export function createTextEngine(files: FileStore, connect: ConnectReader): TextEngine {
-  let reader: Conversation | undefined;
-  let pageCount = 0;
-  const batches = new Map<number, Promise<ReaderReply>>();
-
-  function request(first: number): void {
-    if (!reader || batches.has(first) || first > pageCount) return;
-    const length = Math.min(PAGES_PER_JOB, pageCount - first + 1);
-    const batch = reader.ask({
-      kind: 'read',
-      pages: Array.from({ length }, (_, index) => first + index),
-    });
-    // A batch read ahead may fail with nobody waiting for it yet.
+    // A batch may fail with nobody waiting for it yet.
     batch.catch(() => undefined);
-    batches.set(first, batch);
+    return batch;
+  });
+}
+
+/** Sends a stored file in chunks to as many readers as can run at once, and gathers its pages. */
+export function createTextEngine(
+  files: Pick<FileStore, 'size' | 'read'>,
+  connect: ConnectReader,
+  threads: number,
+): TextEngine {
+  let readers: Conversation[] = [];
+  let pageCount = 0;
+  let batches: Promise<ReaderReply>[] | undefined;
+
+  function prepare(): void {
+    if (pageCount > 0) close();
+    readers = readers.filter(({ isLive }) => isLive());
+    while (readers.length < Math.min(threads, MAX_READERS)) readers.push(converse(connect));
+  }
+
+  function close(): void {
+    readers.forEach(({ end }) => end());
+    [readers, pageCount, batches] = [[], 0, undefined];
+  }
+
+  async function open(path: string): Promise<{ pageCount: number }> {
+    prepare();
+    const team = readers;
+    const askAll = (job: ReaderJob): Promise<ReaderReply[]> =>
+      Promise.all(team.map(({ ask }) => ask(job)));
+    if (((await files.size(path)) ?? 0) > MAX_SHARED_BYTES)
+      team.splice(1).forEach(({ end }) => end());
+    await forEachChunk(files, path, (bytes, offset, size) =>
+      askAll({ kind: 'append', bytes, offset, size }),
+    );
+    [pageCount, batches] = [(await askAll({ kind: 'open' }))[0].pageCount ?? 0, undefined];
+    return { pageCount };
   }
 
   async function readPage(page: number): Promise<PageText> {
-    const first = page - ((page - 1) % PAGES_PER_JOB);
-    request(first);
-    request(first + PAGES_PER_JOB);
-    const text = (await batches.get(first))?.pages?.[page - first];
+    batches ??= readAll(readers, pageCount);
+    const text = (await batches[Math.floor((page - 1) / PAGES_PER_JOB)])?.pages?.[
+      (page - 1) % PAGES_PER_JOB
+    ];
     if (!text) throw new PdfError('stalled');
     return text;
   }
 
-  function close(): void {
-    reader?.end();
-    batches.clear();
-  }
-
   return {
-    async open(path) {
-      close();
-      const { ask } = (reader = converse(connect));
-      await forEachChunk(files, path, (bytes, offset, size) =>
-        ask({ kind: 'append', bytes, offset, size }),
-      );
-      pageCount = (await ask({ kind: 'open' })).pageCount ?? 0;
-      return { pageCount };
-    },
+    prepare,
+    open,
+    close,
     getTextLines: async (page) => (await readPage(page)).lines,
     getPageInfo: readPage,
-    close,
   };
 }

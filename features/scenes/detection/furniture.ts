@@ -1,4 +1,5 @@
-import { type PageText, sliceLine, type TextLine } from '@/model/pageText';
+import type { PageText, TextLine } from '@/model/pageText';
+import { sliceLine } from '@/model/textLine';
 import { groupBy } from '@/utils/collections';
 
 import { findPageLabels, type PageLabel } from './pageLabels';

@@ -20,7 +20,9 @@ const SPELLED_OUT: Record<string, string> = {
   EXT: 'EXTERIOR|EXT[EÉ]RIEUR',
 };
 const JOINER = '[.,]?\\s*(?:[/\\\\&+|-]|AND |TO |OR )?\\s*';
-const WORD_END = "(?![\\p{L}\\p{N}'’])";
+/** As ranges, because a pattern with \p{L} that ignores case takes milliseconds to compile. */
+const LETTERS = 'a-z\\u00c0-\\u052f';
+const WORD_END = `(?![${LETTERS}\\d'’])`;
 const MAX_LEAD_IN = 45;
 
 /** Dots and spaces may be left out, and the halves of `I/E` may come in either order. */
@@ -56,14 +58,14 @@ export function keywordFinder(keywords: readonly HeadingKeyword[]): KeywordFinde
     .sort((a, b) => b.pattern.length - a.pattern.length)
     .map((form) => ({
       ...form,
-      test: new RegExp(`(?:^|\\P{L})(?:${form.pattern})${WORD_END}`, 'iu'),
+      test: new RegExp(`(?:^|[^${LETTERS}])(?:${form.pattern})${WORD_END}`, 'i'),
     }));
   if (forms.length === 0) return () => undefined;
 
   const any = `(?:${[...new Set(forms.map(({ pattern }) => pattern))].join('|')})`;
   const hint = new RegExp(`(?:^|[^a-z])${any}(?![a-z])`, 'i');
   const chain = `${any}${WORD_END}(?:${JOINER}${any}${WORD_END}){0,2}`;
-  const line = new RegExp(`^(|.{0,${MAX_LEAD_IN}}?\\P{L})(${chain})(.*)$`, 'iu');
+  const line = new RegExp(`^(|.{0,${MAX_LEAD_IN}}?[^${LETTERS}])(${chain})(.*)$`, 'i');
 
   return (text) => {
     const match = hint.test(text) ? line.exec(text) : null;

@@ -1,4 +1,4 @@
-import { characterEdge } from '@/model/pageText';
+import { characterEdge } from '@/model/textLine';
 
 import type { Layout } from './layout';
 import { locate, type Row } from './rows';

@@ -1,4 +1,5 @@
-import { baselineOf, linesByRow, type PageText, type TextLine } from '@/model/pageText';
+import type { PageText, TextLine } from '@/model/pageText';
+import { baselineOf, linesByRow } from '@/model/textLine';
 import { leastBy } from '@/utils/collections';
 
 /** Everything on one baseline of a page. */

@@ -17,7 +17,8 @@ import { ZoomablePage } from '@/features/page/ZoomablePage';
 import { useStoredPage } from '@/features/project/pageQueries';
 import { useProject } from '@/features/project/ProjectContext';
 import { clamp } from '@/model/geometry';
-import { comparePositions, headingRect, type Scene, type ScriptPosition } from '@/model/scene';
+import { headingRect, type Scene, type ScriptPosition } from '@/model/scene';
+import { comparePositions } from '@/model/sceneAssignment';
 
 import { LineList } from './LineList';
 import { placeTapped, scriptLinesOf } from './rules/scriptLines';

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { PdfError } from '@/features/core/pdf/PdfError';
-import { readPdf } from '@/tools/readPdf';
 
+import { readPdf } from '../../support/readPdf';
 import { detect } from '../../support/scripts';
 
 const FOLDER = 'test/fixtures/cases';

@@ -10,9 +10,9 @@ import {
 } from 'pdf-lib';
 
 import { textOf, wordsOfPage } from '@/features/annotations/rules/words';
-import { readPdf } from '@/tools/readPdf';
 import { LETTER_WIDTH, typeset } from '@/tools/typeset';
 
+import { readPdf } from '../../support/readPdf';
 import { detect } from '../../support/scripts';
 
 const PAGES = typeset(readFileSync('tools/assets/theLastFerry.txt', 'utf8'));

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { wordsOfPage } from '@/features/annotations/rules/words';
 import { parseRecord } from '@/model/records';
-import { comparePositions, sceneFrom } from '@/model/scene';
+import { sceneFrom } from '@/model/scene';
+import { comparePositions } from '@/model/sceneAssignment';
 
 import { detect, KEYWORDS, line, pageOf } from '../../support/scripts';
 

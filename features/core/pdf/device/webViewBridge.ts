@@ -14,7 +14,7 @@ export interface ReaderPage {
 }
 
 /** The page asks for each job, so that none is sent before it is listening. */
-export function webViewConnector(mount: (page: ReaderPage | undefined) => void): ConnectReader {
+export function webViewConnector(mount: (page: ReaderPage) => () => void): ConnectReader {
   return (onReply) => {
     const jobs: ReaderJob<string>[] = [];
     let handOver: ((job: ReaderJob<string>) => void) | undefined;
@@ -36,13 +36,13 @@ export function webViewConnector(mount: (page: ReaderPage | undefined) => void):
       });
     };
 
-    mount({ id: newId(), exchange });
+    const unmount = mount({ id: newId(), exchange });
     return {
       send(job) {
         jobs.push(job.kind === 'append' ? { ...job, bytes: fromUint8Array(job.bytes) } : job);
         deliver();
       },
-      close: () => mount(undefined),
+      close: unmount,
     };
   };
 }

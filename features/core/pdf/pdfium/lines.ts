@@ -1,4 +1,5 @@
-import { ASCENT, type TextLine } from '@/model/pageText';
+import type { TextLine } from '@/model/pageText';
+import { ASCENT } from '@/model/textLine';
 import { commonest, median } from '@/utils/collections';
 
 import type { Glyph, Phrase } from './phrases';

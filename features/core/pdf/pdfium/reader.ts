@@ -2,11 +2,11 @@ import { PdfError } from '../PdfError';
 import type { ReaderJob, ReaderReply } from '../readerJobs';
 import { openDocument, type PdfDocument } from './document';
 import { readPageText } from './pageText';
-import { type Pdfium, startPdfium } from './runtime';
+import type { Pdfium } from './runtime';
 
 /** The far end of a reader connection: it is sent one file, then asked for its pages. */
-export function createReader(wasm: Uint8Array | string): (job: ReaderJob) => Promise<ReaderReply> {
-  const started = startPdfium(wasm).catch(() => undefined);
+export function createReader(starting: Promise<Pdfium>): (job: ReaderJob) => Promise<ReaderReply> {
+  const started = starting.catch(() => undefined);
   let file = new Uint8Array();
   let document: PdfDocument | undefined;
 

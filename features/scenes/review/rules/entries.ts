@@ -1,4 +1,5 @@
-import { comparePositions, type Doubt, type Scene, type Suggestion } from '@/model/scene';
+import type { Doubt, Scene, Suggestion } from '@/model/scene';
+import { comparePositions } from '@/model/sceneAssignment';
 import { countOf, nameKey } from '@/utils/text';
 
 import { sequenceDoubts } from '../../detection/doubts';

@@ -1,5 +1,6 @@
 import type { Edit } from '@/features/project/contents';
-import { comparePositions, type Scene, sceneFrom, type ScriptPosition } from '@/model/scene';
+import { type Scene, sceneFrom, type ScriptPosition } from '@/model/scene';
+import { comparePositions } from '@/model/sceneAssignment';
 import { nameKey } from '@/utils/text';
 
 import { splitMargins } from '../../detection/margins';

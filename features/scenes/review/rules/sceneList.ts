@@ -3,7 +3,8 @@ import { dequal } from 'dequal/lite';
 import type { Edit } from '@/features/project/contents';
 import type { ProjectState } from '@/features/project/projectStore';
 import { deleting, saving } from '@/model/records';
-import { comparePositions, type Scene, type ScriptPosition } from '@/model/scene';
+import type { Scene, ScriptPosition } from '@/model/scene';
+import { comparePositions } from '@/model/sceneAssignment';
 import { indexById } from '@/utils/collections';
 
 import { measureScenes } from '../../detection/measure';

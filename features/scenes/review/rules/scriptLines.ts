@@ -1,5 +1,6 @@
 import type { Point } from '@/model/geometry';
-import { type PageText, scriptPartsOf } from '@/model/pageText';
+import type { PageText } from '@/model/pageText';
+import { scriptPartsOf } from '@/model/textLine';
 import type { ScriptPosition } from '@/model/scene';
 import { leastBy } from '@/utils/collections';
 
