@@ -5,7 +5,7 @@ import type { ScriptPosition } from './scene';
 export const UNASSIGNED = 'Unassigned';
 
 /** A mark drawn around a heading starts a little above it. */
-const HALF_A_LINE = 6;
+export const HALF_A_LINE = 6;
 
 export function comparePositions(a: ScriptPosition, b: ScriptPosition): number {
   return a.startPage - b.startPage || a.startY - b.startY;

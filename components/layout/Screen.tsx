@@ -33,25 +33,31 @@ export function Screen({ bar, overlay, children, ...header }: Props): ReactEleme
   const { ground } = usePalette();
   return (
     <View className="flex-1 overflow-hidden bg-ground">
-      <KeyboardAvoidingView behavior="padding" enabled={!overlay} style={{ flex: 1 }}>
-        {children}
-      </KeyboardAvoidingView>
-      <View pointerEvents="box-none" className="absolute inset-x-0 top-0 pb-2">
-        <LinearGradient
-          pointerEvents="none"
-          colors={[ground, `${ground}E6`, `${ground}00`]}
-          locations={[0, 0.7, 1]}
-          style={StyleSheet.absoluteFill}
-        />
-        <HeaderBar {...header} />
-      </View>
-      {bar && (
-        <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
-          <FloatingBar>
-            <View className="flex-row items-center gap-1">{bar}</View>
-          </FloatingBar>
+      <View
+        className="flex-1"
+        accessibilityElementsHidden={Boolean(overlay)}
+        importantForAccessibility={overlay ? 'no-hide-descendants' : 'auto'}
+      >
+        <KeyboardAvoidingView behavior="padding" enabled={!overlay} style={{ flex: 1 }}>
+          {children}
+        </KeyboardAvoidingView>
+        <View pointerEvents="box-none" className="absolute inset-x-0 top-0 pb-2">
+          <LinearGradient
+            pointerEvents="none"
+            colors={[ground, `${ground}E6`, `${ground}00`]}
+            locations={[0, 0.7, 1]}
+            style={StyleSheet.absoluteFill}
+          />
+          <HeaderBar {...header} />
         </View>
-      )}
+        {bar && (
+          <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
+            <FloatingBar>
+              <View className="flex-row items-center gap-1">{bar}</View>
+            </FloatingBar>
+          </View>
+        )}
+      </View>
       {overlay}
     </View>
   );

@@ -40,7 +40,7 @@ function ImportStatus({ file }: { file: PickedFile }): ReactElement {
       <View className="mt-5 h-1.5 w-full">
         <ProgressBar
           aria-label="Import progress"
-          progress={progress ? progress.pagesRead / progress.pageCount : 0}
+          animatedValue={progress ? progress.pagesRead / progress.pageCount : 0}
           style={{ height: 6, borderRadius: 3 }}
         />
       </View>

@@ -2,6 +2,7 @@ import { type ReactElement, use } from 'react';
 import { Text, View } from 'react-native';
 
 import type { Scene } from '@/model/scene';
+import { HALF_A_LINE } from '@/model/sceneAssignment';
 import { PAGE_COLORS } from '@/theme/tokens';
 
 import { PageScaleContext } from './ZoomablePage';
@@ -16,7 +17,7 @@ export function SceneFlag({ scene }: { scene: Scene }): ReactElement {
       testID="scene-flag"
       className="absolute inset-x-0 items-start"
       style={{
-        top: (scene.startY - 3) * scale,
+        top: (scene.startY - HALF_A_LINE) * scale,
         borderTopWidth: steady,
         borderColor: `${selection}66`,
       }}

@@ -56,7 +56,7 @@ export const Toolbar = memo(function Toolbar({ showStep }: { showStep: ShowStep 
             />
           </View>
           <IconButton
-            icon="pen"
+            icon="penOnly"
             label="Pen only"
             role="switch"
             checked={penOnly}

@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Chip, ChipStrip } from '@/components/Chip';
-import { useProject, useProjectStore } from '@/features/project/ProjectContext';
+import { useProjectStore } from '@/features/project/ProjectContext';
 import type { ProjectState } from '@/features/project/projectStore';
 import { charactersIn } from '@/model/annotation';
 import { speakersIn } from '@/model/scene';
@@ -22,7 +22,7 @@ interface Props {
 /** Vendors are earlier entries. Characters start with the scene's speakers. */
 function knownNames(
   { annotations, scenes }: ProjectState,
-  { markId, field }: Props,
+  { markId, field }: Omit<Props, 'label'>,
   sceneId: string,
 ): string[] {
   const others = annotations.filter((other) => other[field] && other.id !== markId);
@@ -32,14 +32,16 @@ function knownNames(
 }
 
 /** A field for a name, above the names that it may be. */
-export function NameField(props: Props): ReactElement {
-  const { markId, field, label } = props;
+export function NameField({ markId, field, label }: Props): ReactElement {
   const store = useProjectStore();
   const [stored, sceneId] = useMark(markId, (mark) => [mark[field], mark.sceneId ?? '']) ?? [
     '',
     '',
   ];
-  const known = useProject((state) => knownNames(state, props, sceneId));
+  const known = useMemo(
+    () => knownNames(store.getState(), { markId, field }, sceneId),
+    [store, markId, field, sceneId],
+  );
   const [typed, setTyped] = useState<string>();
   const completions = (field === 'character' ? completeCharacter : completeName)(
     typed ?? stored,

@@ -14,7 +14,10 @@ export interface CharacterScenes {
   untagged: { scene: Scene; presence: Presence }[];
 }
 
-/** Each character of the filtered rows, which are in script order, and of any appearances given. */
+const sceneCount = ({ tagged, untagged }: CharacterScenes): number =>
+  tagged.length + untagged.length;
+
+/** Each character of the filtered rows and of any appearances given. Leads come first, as on a cast list. */
 export function byCharacter(
   rows: readonly Row[],
   filters: Filters,
@@ -38,5 +41,6 @@ export function byCharacter(
         .sort((a, b) => a.scene.order - b.scene.order);
       return { name: key, tagged, untagged };
     })
-    .filter(({ tagged, untagged }) => tagged.length + untagged.length > 0);
+    .filter((character) => sceneCount(character) > 0)
+    .sort((a, b) => sceneCount(b) - sceneCount(a));
 }

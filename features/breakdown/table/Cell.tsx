@@ -14,6 +14,7 @@ import type { NumberStyle } from '@/model/numberText';
 import { cellText, type Column } from '../rules/columns';
 import type { Row } from '../rules/rows';
 import { showOnPage } from '../showOnPage';
+import { useSideScroll } from './Pinned';
 
 interface Props {
   row: Row;
@@ -24,6 +25,7 @@ interface Props {
 /** A tap edits the cell in place or, where it can't be edited, leads to the mark on its page. */
 export const Cell = memo(function Cell({ row, column, numberStyle }: Props): ReactElement {
   const store = useProjectStore();
+  const { reveal } = useSideScroll();
   const { mark, category } = row;
   const { id, name, width, kind, isScript, typed, chosen } = column;
   // Rows are recycled, so the edit belongs to a mark and not to this view.
@@ -31,6 +33,7 @@ export const Cell = memo(function Cell({ row, column, numberStyle }: Props): Rea
 
   async function press(): Promise<void> {
     commitDrafts();
+    reveal(column);
     if (typed) return setEditedId(mark.id);
     if (!chosen) return showOnPage(store, mark);
     const { label, options, value, onChange } = markChoice(store, mark, chosen);
@@ -60,7 +63,7 @@ export const Cell = memo(function Cell({ row, column, numberStyle }: Props): Rea
       role={(typed ?? chosen) ? 'button' : 'link'}
       aria-label={`${name}: ${text || 'empty'}`}
       onPress={press}
-      className={`min-h-12 flex-row items-center gap-1.5 px-2.5 py-1.5 active:bg-well ${kind ? 'justify-end' : ''}`}
+      className={`min-h-12 flex-row items-center gap-1.5 border-r border-well px-2.5 py-1.5 active:bg-well ${kind ? 'justify-end' : ''}`}
       style={{ width }}
     >
       {id === 'category' && category && <ColorDot color={category.color} />}

@@ -6,8 +6,15 @@ import type { ColorName } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 import { requiredContext } from '@/utils/requiredContext';
 
-export const [SideScrollContext, useSideScroll] =
-  requiredContext<SharedValue<number>>('Side scroll');
+import type { Column } from '../rules/columns';
+
+export interface SideScroll {
+  scrolled: SharedValue<number>;
+  /** Scrolls until the whole column shows beside the pinned one. */
+  reveal(column: Column): void;
+}
+
+export const [SideScrollContext, useSideScroll] = requiredContext<SideScroll>('Side scroll');
 
 /** Stays at the left edge while the table scrolls sideways beneath it. */
 export function Pinned({
@@ -20,7 +27,7 @@ export function Pinned({
   children: ReactNode;
 }): ReactElement {
   const palette = usePalette();
-  const scrolled = useSideScroll();
+  const { scrolled } = useSideScroll();
   const following = useAnimatedStyle(() => ({ transform: [{ translateX: scrolled.get() }] }));
   const look = {
     width,

@@ -95,7 +95,7 @@ interface Props {
 /** Scrolls both ways under its header. */
 export function Table({ groups, columns, footroom }: Props): ReactElement {
   const [width, setWidth] = useState(0);
-  const { shown, inView, scrolled, onScroll } = useColumnWindow(columns, width);
+  const { shown, inView, sideScroll, scrollerRef, onScroll } = useColumnWindow(columns, width);
   const items = useMemo(
     () =>
       groups.flatMap((group): (Group | Row)[] =>
@@ -110,8 +110,9 @@ export function Table({ groups, columns, footroom }: Props): ReactElement {
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
       {width > 0 && (
-        <SideScrollContext value={scrolled}>
+        <SideScrollContext value={sideScroll}>
           <Animated.ScrollView
+            ref={scrollerRef}
             horizontal
             bounces={false}
             keyboardShouldPersistTaps="handled"

@@ -1,21 +1,25 @@
-import { useMemo, useState } from 'react';
+import { type RefObject, useMemo, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 import {
   type ScrollHandlerProcessed,
-  type SharedValue,
   useAnimatedScrollHandler,
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clamp } from '@/model/geometry';
 import { sumBy } from '@/utils/collections';
+import { useStableCallback } from '@/utils/useStableCallback';
 
 import type { Column } from '../rules/columns';
+import type { SideScroll } from './Pinned';
 
 interface ColumnWindow {
   /** Element comes first and is pinned, since it names the row. */
   shown: Column[];
   inView: Column[];
-  scrolled: SharedValue<number>;
+  sideScroll: SideScroll;
+  scrollerRef: RefObject<ScrollView | null>;
   onScroll: ScrollHandlerProcessed;
 }
 
@@ -23,6 +27,10 @@ interface ColumnWindow {
 const PINNED_SHARE = 0.4;
 /** The window moves in steps of so many points. */
 const STEP = 120;
+
+function startOf(columns: readonly Column[], column: Column): number {
+  return sumBy(columns.slice(0, columns.indexOf(column)), ({ width }) => width);
+}
 
 /** Follows the table's sideways scroll on a screen of the given width. */
 export function useColumnWindow(columns: readonly Column[], width: number): ColumnWindow {
@@ -47,12 +55,19 @@ export function useColumnWindow(columns: readonly Column[], width: number): Colu
   const inView = useMemo(
     () =>
       shown.filter((column, index) => {
-        const start = sumBy(shown.slice(0, index), (before) => before.width);
+        const start = startOf(shown, column);
         return (
           index === 0 || (start + column.width > step * STEP && start < (step + 1) * STEP + width)
         );
       }),
     [shown, step, width],
   );
-  return { shown, inView, scrolled, onScroll };
+  const scrollerRef = useRef<ScrollView>(null);
+  const reveal = useStableCallback((column: Column) => {
+    const start = startOf(shown, column);
+    const x = clamp(scrolled.get(), start + column.width - width, start - shown[0].width);
+    if (start > 0) scrollerRef.current?.scrollTo({ x, animated: false });
+  });
+  const sideScroll = useMemo(() => ({ scrolled, reveal }), [scrolled, reveal]);
+  return { shown, inView, sideScroll, scrollerRef, onScroll };
 }

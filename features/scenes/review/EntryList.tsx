@@ -40,12 +40,13 @@ function NothingListed({
   isFiltered: boolean;
   search: string;
 }): ReactElement {
+  const { pick } = useReviewActions();
   if (!isFiltered)
     return (
       <StatusView
         icon="scenes"
         title="No scenes yet"
-        message="Add them now, or confirm and add them later. Marks stay Unassigned until then."
+        message="Add them now, or confirm and add them later. Marks stay Unassigned until then." actions={[{ label: 'Add the first scene', onPress: () => pick({ purpose: 'add' }) }]}
       />
     );
   if (search.trim())
