@@ -13,6 +13,8 @@ export const projectSchema = z.object({
   pageCount: z.int().positive(),
   /** The label printed on each page (`44A`), or '' where there is none. Index 0 is PDF page 1. */
   pageLabels: z.array(z.string()),
+  /** In points, before any turn. Android's page view scales every page against it. */
+  widestPage: z.number().positive(),
   /** Kept by the change function, so that the Library need not load any scenes. */
   sceneCount: z.int().nonnegative(),
   scenesConfirmed: z.boolean(),

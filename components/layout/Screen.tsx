@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -38,7 +39,12 @@ export function Screen({ bar, overlay, children, ...header }: Props): ReactEleme
         accessibilityElementsHidden={Boolean(overlay)}
         importantForAccessibility={overlay ? 'no-hide-descendants' : 'auto'}
       >
-        <KeyboardAvoidingView behavior="padding" enabled={!overlay} style={{ flex: 1 }}>
+        {/* On iOS each list makes room for the keyboard itself, which also scrolls to the field. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          enabled={!overlay && Platform.OS === 'android'}
+          style={{ flex: 1 }}
+        >
           {children}
         </KeyboardAvoidingView>
         <View pointerEvents="box-none" className="absolute inset-x-0 top-0 pb-2">
@@ -100,6 +106,7 @@ export function FormScreen({
   return (
     <Screen {...screen}>
       <ScrollView
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[padding, { flexGrow: 1 }]}
       >

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { Pressable, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW, RADII } from '@/theme/tokens';
@@ -30,6 +30,8 @@ interface Props {
 }
 
 const SLIDE = { duration: 200 };
+/** Leaves sideways drags to the rows of chips. */
+const VERTICAL_ONLY: [number, number] = [-10, 10];
 const RAISED = { borderRadius: RADII.pill, boxShadow: FLOATING_SHADOW };
 
 /** A bottom sheet cut into sections. It is open for as long as it is mounted. */
@@ -50,6 +52,8 @@ export function Sheet({
   const close = useStableCallback(onClose);
   const { scrollerRef, contentRef, showField } = useFieldInView();
   useDismissKeys(onClose);
+  // A sheet would rise behind a keyboard that is already up.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <View pointerEvents="box-none" className="absolute inset-0 items-center">
       {!sharesScreen && (
@@ -66,6 +70,7 @@ export function Sheet({
           topInset={top}
           enableDynamicSizing={false}
           enableOverDrag={false}
+          activeOffsetY={VERTICAL_ONLY}
           enablePanDownToClose={!staysOnSwipe}
           keyboardBlurBehavior="restore"
           animationConfigs={SLIDE}

@@ -14,11 +14,10 @@ export const portableServices: Pick<Services, 'preferences' | 'pickPdf' | 'sampl
     preferences: AsyncStorage,
 
     async pickPdf() {
-      // iOS hands over a copy in any case. Android hands over a content URI unless asked for one.
-      const copyToCacheDirectory = Platform.OS === 'android';
+      // Android would make its copy on the UI thread, and iOS would make a second one.
       const { assets } = await getDocumentAsync({
         type: 'application/pdf',
-        copyToCacheDirectory,
+        copyToCacheDirectory: false,
         base64: false,
       });
       return assets?.[0];

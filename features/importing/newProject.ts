@@ -34,6 +34,9 @@ export function newProject(
       ),
       pageCount: pages.length,
       pageLabels,
+      widestPage: Math.max(
+        ...pages.map(({ width, height, turns }) => (turns % 2 ? height : width)),
+      ),
       sceneCount: scenes.length,
       scenesConfirmed: false,
       createdAt: now,

@@ -18,7 +18,9 @@ export const PagePicture = memo(function PagePicture({
   scale: number;
 }): ReactElement {
   const { pdf } = useServices();
-  const path = useProject(({ project }) => project.pdfPath);
+  const [path, widest] = useProject(
+    ({ project }) => [project.pdfPath, project.widestPage] as const,
+  );
   const [hasFailed, setFailed] = useState(false);
   if (hasFailed) {
     return (
@@ -40,7 +42,13 @@ export const PagePicture = memo(function PagePicture({
         transform: [{ rotate: `${90 * page.turns}deg` }],
       }}
     >
-      {pdf.renderPage(page.page, { path, width, height, onError: () => setFailed(true) })}
+      {pdf.renderPage(page.page, {
+        path,
+        width,
+        height,
+        widestWidth: widest * scale,
+        onError: () => setFailed(true),
+      })}
     </View>
   );
 });

@@ -76,9 +76,13 @@ export async function openWorkspace(services: Services): Promise<Workspace> {
       list(project);
     },
     async removeProject(project) {
-      await saves.removeProject(project.id);
-      opened.delete(project.id);
+      // It leaves the Library first, so that it can't be opened and edited while it is being deleted.
       catalog.setState({ projects: othersThan(project) });
+      await saves.removeProject(project.id).catch((error: unknown) => {
+        list(project);
+        throw error;
+      });
+      opened.delete(project.id);
       await clearProjectFiles(services, project);
     },
     changeSettings(changed) {

@@ -17,7 +17,14 @@ jest.mock('react-native-pdf', () => {
 
 test('pages turn by command once the file has loaded, and no prop of the native view ever changes', () => {
   const at = (page, width) => (
-    <NativePage page={page} path="scripts/a.pdf" width={width} height={500} onError={() => {}} />
+    <NativePage
+      page={page}
+      path="scripts/a.pdf"
+      width={width}
+      widestWidth={width}
+      height={500}
+      onError={() => {}}
+    />
   );
   const { rerender } = render(at(3, 390));
   expect(mockView.setPage).not.toHaveBeenCalled();

@@ -89,3 +89,12 @@ test('a file that is no database is reported and never written to', async () => 
   await expect(openSqlRepository(query)).rejects.toMatchObject({ failure: 'failed' });
   expect(query.mock.calls).toEqual([['PRAGMA user_version']]);
 });
+
+test('a project leaves the Library as its deletion starts, and comes back if that fails', async () => {
+  const { workspace, project, repository } = await openedProject();
+  jest.spyOn(repository, 'remove').mockRejectedValue(new Error('busy'));
+  const removal = workspace.removeProject(project);
+  expect(workspace.catalog.getState().projects).toEqual([]);
+  await expect(removal).rejects.toThrow('busy');
+  expect(workspace.catalog.getState().projects).toEqual([project]);
+});

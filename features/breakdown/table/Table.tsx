@@ -133,6 +133,7 @@ export function Table({ groups, columns, footroom }: Props): ReactElement {
               />
               <FlashList
                 drawDistance={100}
+                automaticallyAdjustKeyboardInsets
                 data={items}
                 keyExtractor={(item, index) =>
                   'mark' in item ? `${index} ${item.mark.id}` : item.key

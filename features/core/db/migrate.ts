@@ -10,6 +10,8 @@ export async function migrate(query: SqlConnection, migrations: readonly string[
   const version = Number((await query('PRAGMA user_version'))[0][0]);
   if (version > migrations.length) throw new StorageError('newerVersion');
   if (version < migrations.length) {
+    // A script page's text overflows the usual 4 KB. This has no effect once there are tables.
+    await query('PRAGMA page_size = 16384');
     // Rebuilding a table with foreign keys on would delete its children.
     await query('PRAGMA foreign_keys = OFF');
     await inTransaction(query, async () => {

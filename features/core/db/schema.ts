@@ -19,6 +19,7 @@ export const projects = sqliteTable('projects', {
   pdfHash: text().notNull(),
   pageCount: integer().notNull(),
   pageLabels: text(JSON_VALUE).notNull(),
+  widestPage: real().notNull(),
   sceneCount: integer().notNull(),
   scenesConfirmed: integer(BOOLEAN).notNull(),
   createdAt: text().notNull(),

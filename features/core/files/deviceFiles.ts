@@ -12,10 +12,13 @@ export function deleteIfThere(entry: File | Directory): void {
 }
 
 /** iOS puts its copy of a picked file in `tmp/<bundle id>-Inbox`. */
-function pickerFolders(): (File | Directory)[] {
-  if (Platform.OS !== 'ios') return [new Directory(Paths.cache, 'DocumentPicker')];
+function pickerCopies(): (File | Directory)[] {
+  if (Platform.OS !== 'ios') return [];
   const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
-  return temporary.exists ? temporary.list().filter(({ name }) => name.endsWith('-Inbox')) : [];
+  const entries = temporary.exists ? temporary.list() : [];
+  return entries.flatMap((entry) =>
+    entry instanceof Directory && entry.name.endsWith('-Inbox') ? entry.list() : [],
+  );
 }
 
 export const deviceFiles: FileStore = {
@@ -46,5 +49,5 @@ export const deviceFiles: FileStore = {
 
   remove: async (path) => deleteIfThere(storedFile(path)),
 
-  clearPickerCopies: async () => pickerFolders().forEach(deleteIfThere),
+  clearPickerCopies: async () => pickerCopies().forEach(deleteIfThere),
 };

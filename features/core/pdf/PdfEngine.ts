@@ -16,6 +16,8 @@ export interface TextEngine {
 
 export interface PageView extends Size {
   path: string;
+  /** How wide the file's widest page is at this scale. */
+  widestWidth: number;
   onError(): void;
 }
 

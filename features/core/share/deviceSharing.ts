@@ -27,7 +27,7 @@ export const deviceSharing: Sharing = {
     share(name, 'pdf', async (file) => {
       // iOS takes its margins from here, and Android from the HTML's @page rule.
       const margins = { top: margin, right: margin, bottom: margin, left: margin };
-      const { uri } = await printToFileAsync({ html, width, height, margins });
+      const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
       await new File(uri).move(file);
     }),
 

@@ -46,7 +46,8 @@ function NothingListed({
       <StatusView
         icon="scenes"
         title="No scenes yet"
-        message="Add them now, or confirm and add them later. Marks stay Unassigned until then." actions={[{ label: 'Add the first scene', onPress: () => pick({ purpose: 'add' }) }]}
+        message="Add them now, or confirm and add them later. Marks stay Unassigned until then."
+        actions={[{ label: 'Add the first scene', onPress: () => pick({ purpose: 'add' }) }]}
       />
     );
   if (search.trim())
@@ -86,6 +87,7 @@ export function EntryList({ entries }: { entries: Entry[] }): ReactElement {
       contentContainerStyle={padding}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <View className="pb-3">

@@ -70,6 +70,7 @@ CREATE TABLE `projects` (
 	`pdf_hash` text NOT NULL,
 	`page_count` integer NOT NULL,
 	`page_labels` text NOT NULL,
+	`widest_page` real NOT NULL,
 	`scene_count` integer NOT NULL,
 	`scenes_confirmed` integer NOT NULL,
 	`created_at` text NOT NULL,
