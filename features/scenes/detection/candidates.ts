@@ -36,6 +36,8 @@ interface Habits {
   hasKeywords: boolean;
   /** This writer doesn't put headings in capitals. */
   mixedCase: boolean;
+  /** This writer says INTERIOR for INT. */
+  spellsOut: boolean;
   /** Headings have a blank line above them. */
   setApart: boolean;
 }
@@ -89,7 +91,8 @@ function judgeKeywordRow(
       ? 'scene'
       : 'suggestion';
   }
-  if (keyword.spelledOut) return timed && !inParagraph ? 'scene' : 'suggestion';
+  if (keyword.spelledOut)
+    return (timed || (habits.spellsOut && !indented)) && !inParagraph ? 'scene' : 'suggestion';
   if (inParagraph) return timed ? 'doubtful' : 'suggestion';
   return timed || !(indented || keyword.leadIn) ? 'scene' : 'doubtful';
 }
@@ -99,8 +102,9 @@ function judgeNumberedRow(row: Unjudged, habits: Habits): Verdict | undefined {
   const { left, right, body, leftInMargin } = row;
   const { inParagraph, inDialogue, indented } = placeOf(row, habits);
   const isUpper = isMostlyUppercase(body);
-  if (!/\p{L}{2}|\p{Lu}\.\p{Lu}/u.test(body)) return undefined;
   if (saysOmitted(body) && (isUpper || leftInMargin || !inDialogue)) return 'scene';
+  if (!/\p{L}{2}|\p{Lu}\.\p{Lu}/u.test(body))
+    return left === right && YEAR.test(body) ? 'ifInSequence' : undefined;
   if (left && left === right && isSceneNumber(left)) return leftInMargin ? 'scene' : 'ifInSequence';
   if (!left)
     return !numbering.left &&
@@ -141,9 +145,10 @@ export function findCandidates({ rows, layout, keywords, findKeyword }: Script):
     const split = splitMargins(row, layout);
     return { ...split, index, keyword: findKeyword(split.body) };
   });
-  const keyworded = possible.filter(
-    ({ keyword, body }) => keyword && !keyword.spelledOut && !isProse(body),
-  );
+  const titled = possible.filter(({ keyword, body }) => keyword && !isProse(body));
+  const spellsOut =
+    titled.length > 1 && shareOf(titled, ({ keyword }) => keyword?.spelledOut) > 0.5;
+  const keyworded = titled.filter(({ keyword }) => spellsOut || !keyword?.spelledOut);
   const capitals = keyworded.filter(({ body }) => isMostlyUppercase(body));
   const mixedCase = keyworded.length - capitals.length > Math.max(2, capitals.length / 4);
   const headings = mixedCase ? keyworded : capitals;
@@ -153,6 +158,7 @@ export function findCandidates({ rows, layout, keywords, findKeyword }: Script):
     numbering: learnNumbering(headings),
     hasKeywords: headings.length > 0,
     mixedCase,
+    spellsOut,
     setApart: shareOf(headings, ({ index, row }) => layout.isNextLine(rows[index - 1], row)) <= 0.5,
   };
 

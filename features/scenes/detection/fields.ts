@@ -1,7 +1,7 @@
 import type { SceneFields } from '@/model/scene';
 
 import type { KeywordFinder } from './keywords';
-import { isDaylightWord, isTime, isTimeWord, SPELLS, TIME_LEADS } from './timeWords';
+import { isDaylightWord, isOnlyTime, isTime, isTimeWord, SPELLS, TIME_LEADS } from './timeWords';
 import { isPureTag, isShotOrTagWord, namesPlace, saysOmitted } from './vocabulary';
 import { blankBrackets, wordsOf } from './wording';
 
@@ -28,7 +28,7 @@ interface Split {
   unusual?: boolean;
 }
 
-const SEPARATOR = /(\s-+|-+\s|--+|[–—−]+)|[.,;:]\s|\.(?=\p{L}{3})|,(?=\p{L})/gu;
+const SEPARATOR = /(\s-+|-+\s|--+|[–—−]+|\s[_~•·=|]\s)|[.,;:]\s|\.(?=\p{L}{3})|,(?=\p{L})/gu;
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}'’:.]*/gu;
 
 /** Cuts a heading at its dashes, full stops and commas. What is in brackets is passed over. */
@@ -136,6 +136,18 @@ function tidy(text: string): string {
   return /\.\p{L}\.$/u.test(trimmed) ? trimmed : trimmed.replace(/\s*\.+$/, '');
 }
 
+/** Puts `DAY. HALL` and `HALL (DAY)` in the usual order, unless the heading has a time there too. */
+function withTimeLast(text: string): string {
+  const [first, ...rest] = segmentsOf(text);
+  if (!first || rest.some(({ words }) => words.some(isTimeWord))) return text;
+  if (rest.length > 0 && isOnlyTime(first.words))
+    return `${tidy(text.slice(rest[0].start))} - ${text.slice(first.start, first.end)}`;
+  const [, place, aside = ''] = /^([^(]+)\(([^)]+)\)\.?$/.exec(text) ?? [];
+  return isOnlyTime(wordsOf(aside)) && ![first, ...rest].some(({ words }) => isTime(words))
+    ? `${tidy(place)} - ${aside}`
+    : text;
+}
+
 /** Reads I/E, location and time of day from a heading that has no scene number in it. */
 export function readFields(
   heading: string,
@@ -151,7 +163,9 @@ export function readFields(
   const restWords = wordsOf(match?.rest ?? '');
   const placeLeads =
     match?.leadIn && restWords.length < 3 && (!restWords[0] || isTimeWord(restWords[0]));
-  const text = placeLeads ? `${tidy(match.leadIn)} - ${match.rest}` : (match?.rest ?? heading);
+  const text = withTimeLast(
+    placeLeads ? `${tidy(match.leadIn)} - ${match.rest}` : (match?.rest ?? heading),
+  );
   const segments = segmentsOf(text);
   const { locationEnd, time, unusual } = splitHeading(text, segments, match ? knows : () => true);
 

@@ -3,7 +3,7 @@ import { sliceLine } from '@/model/textLine';
 import { groupBy } from '@/utils/collections';
 
 import { findPageLabels, type PageLabel } from './pageLabels';
-import { type Row, rowsOf } from './rows';
+import { type Row, rowOf, rowsOf } from './rows';
 import { CONTINUED, saysOmitted, TRANSITION } from './vocabulary';
 import { findWatermarks } from './watermarks';
 
@@ -38,6 +38,17 @@ function withoutStars(lines: TextLine[], starred: Story['starred']): TextLine[] 
     starred.set(unstarred, line);
     return unstarred;
   });
+}
+
+/** A transition at the right of a heading's line is no part of the heading. */
+function apartFromTransition(row: Row): Row | Row[] {
+  const { page, lines } = row;
+  const last = lines[lines.length - 1];
+  const isApart =
+    last.x - row.x > 200 &&
+    TRANSITION.test(last.text) &&
+    /\p{L}{3}/u.test(lines[lines.length - 2].text);
+  return isApart ? [rowOf(page, [last]), rowOf(page, lines.slice(0, -1))] : row;
 }
 
 /** Rows in the top or bottom margin that recur, apart from their figures, on other pages. */
@@ -75,7 +86,7 @@ export function stripFurniture(
   const starred: Story['starred'] = new Map();
   const allRows = pages.map(({ page, lines }) => {
     const unmarked = lines.filter((line) => !watermarks.has(line));
-    return rowsOf({ page, lines: withoutStars(unmarked, starred) });
+    return rowsOf({ page, lines: withoutStars(unmarked, starred) }).flatMap(apartFromTransition);
   });
   const labels = findPageLabels(pages, allRows, isHeading);
   const isAtEdge = (at: number, rows: Row[]): boolean => at < 4 || at >= rows.length - 3;

@@ -22,7 +22,7 @@ const RELATIVE = wordSet(`
 /** Words that end a time ("MAGIC HOUR") but are too common to be one without a separator. */
 const PERIODS = wordSet(`
   HOUR HOURS TIME MOMENT MOMENTS EVE AGO AFTER BEFORE FOLLOWING NOW LATE EARLY AM PM O'CLOCK
-  BEDTIME LUNCHTIME DINNERTIME TEATIME TODAY YESTERDAY TOMORROW`);
+  BEDTIME LUNCHTIME DINNERTIME TEATIME TODAY YESTERDAY TOMORROW NEXT SOON`);
 
 const TIME_PHRASES = /^(DARK|DARKNESS|(ALMOST|NEAR|NEARLY|AFTER|STILL) DARK|(FIRST|LAST) LIGHT)$/;
 
@@ -58,11 +58,15 @@ function belongsInTime(word: string): boolean {
   );
 }
 
+export function isOnlyTime(words: readonly string[]): boolean {
+  return words.some(isTimeWord) && words.every(belongsInTime);
+}
+
 /** Whether the words, as a whole, say when: NIGHT, DAY 3, A BIT LATER, but not NIGHT CLUB. */
 export function isTime(words: readonly string[]): boolean {
   const last = words[words.length - 1] ?? '';
   if (isTimeWord(last) || PERIODS.has(last) || TIME_PHRASES.test(words.join(' '))) return true;
-  return words.some(isTimeWord) && words.every(belongsInTime);
+  return isOnlyTime(words) || (/^[DN]\d{1,2}$/.test(words[0]) && words.length === 1);
 }
 
 /** Words that name a stretch of the day, and that a script's action may use in another sense. */

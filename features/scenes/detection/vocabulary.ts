@@ -58,7 +58,7 @@ export function isPureTag(words: readonly string[]): boolean {
 }
 
 const GONE =
-  'OM+IT+(?:ED|S)?|DELETED?|OMITID[AO]|ELIMINAD[AO]|SUPPRIM[EÉ]E?|GESTRICHEN|ENTF[AÄ]LLT';
+  'OM+IT+(?:ED|S)?|O M I T(?: T E D)?|DELETED?|OMITID[AO]|ELIMINAD[AO]|SUPPRIM[EÉ]E?|GESTRICHEN|ENTF[AÄ]LLT';
 const OMITTED = new RegExp(
   `^\\W*(?:SCENES?\\s+)?(?:(?:${GONE})\\b(?!\\s+\\p{L}{5})|(?:CUT|OUT|REMOVED|MOVED)\\W*$|` +
     `(?:MOVED|MERGED|COMBINED|NOW)\\b.{0,24}\\d\\w*\\W*$)|[-–—([]\\s*(?:${GONE})\\W*$`,

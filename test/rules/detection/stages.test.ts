@@ -137,6 +137,9 @@ test.each([
   ['EXT. HIGHWAY 61 - 1974 - DAY', 'EXT|HIGHWAY 61|DAY'],
   ['INT. CAB - MAYA', 'INT|CAB - MAYA|'],
   ['EXT. DRIVE-IN - WIDE SHOT', 'EXT|DRIVE-IN - WIDE SHOT|'],
+  ['EXT. DAY. THE BEACH.', 'EXT|THE BEACH|DAY'],
+  ['INT. HALL (LATE NIGHT)', 'INT|HALL|LATE NIGHT'],
+  ['INT. HALL • N3', 'INT|HALL|N3'],
   ['MONTAGE', '|MONTAGE|'],
 ])('fields: %s', (heading, fields) => {
   const { ie, location, timeOfDay } = readFields(heading, findKeyword, (words) =>
