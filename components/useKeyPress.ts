@@ -8,8 +8,15 @@ import { useQuestion } from './overlays/questions';
 export function useKeyPress(onKey: (event: KeyboardEvent, isTyping: boolean) => void): void {
   const isFocused = useIsFocused();
   const handle = useEffectEvent((event: KeyboardEvent) => {
-    if (useQuestion.getState().question) return;
-    onKey(event, event.target instanceof Element && event.target.matches('input, textarea'));
+    const { question } = useQuestion.getState();
+    if (!question)
+      return onKey(
+        event,
+        event.target instanceof Element && event.target.matches('input, textarea'),
+      );
+    if (event.key !== 'Escape') return;
+    event.stopImmediatePropagation();
+    question.answer();
   });
   useEffect(() => {
     if (Platform.OS !== 'web' || !isFocused) return undefined;

@@ -3,6 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import { newId } from '@/utils/newId';
 import { useStableCallback } from '@/utils/useStableCallback';
 
+import { notify } from '../overlays/notices';
+
 /** Stores the text, or returns why it is rejected. One visit to a field keeps one `editId`. */
 export type Commit = (text: string, editId: string) => string | void;
 
@@ -14,6 +16,7 @@ export interface Draft {
 }
 
 const PAUSE_MS = 250;
+const GLANCE_MS = 1000;
 const openDrafts = new Set<() => unknown>();
 
 /** Commits whatever is being typed. On a phone, pressing a button doesn't leave the field. */
@@ -36,6 +39,8 @@ export function useDraft(
   const edit = useRef<{ id: string; before: string; text: string; hasSaved?: boolean }>(undefined);
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
 
+  const rejection = useRef<{ reason: string; time: number }>(undefined);
+
   const save = useStableCallback((): boolean => {
     clearTimeout(pause.current);
     const open = edit.current;
@@ -44,6 +49,7 @@ export function useDraft(
     if (reason && open.hasSaved) onCommit(open.before, open.id);
     open.hasSaved = !reason;
     setError(reason);
+    rejection.current = reason ? { reason, time: Date.now() } : undefined;
     return !reason;
   });
 
@@ -53,13 +59,20 @@ export function useDraft(
     setTyped(undefined);
   });
 
+  // A field that closes as its text is rejected has no time to show why.
+  const leave = useStableCallback(() => {
+    save();
+    const { reason, time = 0 } = rejection.current ?? {};
+    if (reason && Date.now() - time < GLANCE_MS) notify(`Not changed. ${reason}`);
+  });
+
   useEffect(() => {
     openDrafts.add(finish);
     return () => {
       openDrafts.delete(finish);
-      save();
+      leave();
     };
-  }, [finish, save]);
+  }, [finish, leave]);
 
   function onChangeText(text: string): void {
     edit.current = { ...(edit.current ?? { id: newId(), before: value }), text };

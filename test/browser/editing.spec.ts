@@ -228,3 +228,10 @@ test('keys nudge, deselect, delete and turn the page', async ({ app, page }) => 
   await expect(app.text('Page 2 of 8')).toBeVisible();
   await app.expectMarks('Rectangle: Lobster pots,');
 });
+
+test('a value rejected as the sheet closes still says why', async ({ app }) => {
+  await drawAndSelectBox(app);
+  await app.field('Unit cost').fill('12.5.3');
+  await app.tap('Close');
+  await expect(app.text('Not changed. Enter a number')).toBeVisible();
+});

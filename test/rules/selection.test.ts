@@ -117,3 +117,16 @@ test.each([
 ])('Character "%s" completes to %j', (typed, texts) => {
   expect(completeCharacter(typed, ['MAYA', 'TOM']).map(({ text }) => text)).toEqual(texts);
 });
+
+test('a drag on a selected text mark goes to its nearer end, and not to the tool', () => {
+  const controls = controlsOf(
+    looseMark('highlight', selectionOf([word('A'), word('well-')])),
+    PAGE,
+    4,
+  );
+  expect([150, 200, 300].map((x) => gripAt(controls, { x, y: 102 }, 4)?.name)).toEqual([
+    'start',
+    'end',
+    undefined,
+  ]);
+});

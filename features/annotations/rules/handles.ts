@@ -35,6 +35,8 @@ export interface Controls {
   handles: Handle[];
   /** Dragging inside it moves the mark. A selection of words has none. */
   frame?: Rect & Grip;
+  /** A selection's lines. Dragging them drags the nearer end. */
+  lines?: readonly Rect[];
 }
 
 // In screen points. The frame of a small mark is drawn larger, to leave room between its handles.
@@ -110,7 +112,7 @@ function cornerHandles(mark: Annotation, bounds: Rect, frame: Rect, page: Size):
 export function controlsOf(mark: Annotation, page: PageText, scale: number): Controls {
   const words = wordsOfPage(page);
   const held = KIND_OF[mark.type] === 'text' ? wordsBeneath(words, mark.rects) : [];
-  if (held.length > 0) return { handles: endHandles(mark, words, held, scale) };
+  if (held.length > 0) return { handles: endHandles(mark, words, held, scale), lines: mark.rects };
   const isNote = mark.type === 'textNote';
   const bounds = boundsOf(mark.rects);
   const isRoomy = Math.max(bounds.w, bounds.h) * scale >= SMALLEST_FRAME;
@@ -124,12 +126,15 @@ export function controlsOf(mark: Annotation, page: PageText, scale: number): Con
 
 /** A handle comes before the frame. Each takes touches over 44 screen points at any zoom. */
 export function gripAt(
-  { handles, frame }: Controls,
+  { handles, frame, lines = [] }: Controls,
   point: Point,
   scale: number,
 ): Grip | undefined {
   const touch = SPACING.touch / scale;
   const near = handles.filter(({ x, y }) => isWithin({ x, y, w: 0, h: 0 }, point, touch / 2));
-  const handle = leastBy(near, (candidate) => distanceBetween(candidate, point));
+  const handle = leastBy(
+    lines.some((line) => isWithin(line, point)) ? handles : near,
+    (candidate) => distanceBetween(candidate, point),
+  );
   return handle ?? (frame && isWithin(grownTo(frame, touch), point) ? frame : undefined);
 }
