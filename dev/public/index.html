@@ -29,6 +29,11 @@
       .overflow-hidden {
         overflow: clip !important;
       }
+      /* A covered screen keeps its layout, as on a phone. With none, its lists would draw every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
     <script>
       // Chromium takes a quick stroke for a fling even where nothing scrolls, and drops the next tap.

@@ -91,7 +91,6 @@ export function ZoomablePage(props: Props): ReactElement {
     <View
       testID="page-stage"
       className="flex-1"
-      // A screen that is out of sight measures as empty, and keeps the size it had.
       onLayout={({ nativeEvent: { layout } }) =>
         layout.height > 0 && setSize({ width: layout.width, height: layout.height })
       }

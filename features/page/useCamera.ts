@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import {
@@ -40,8 +41,8 @@ export function useCamera(stage: Stage, pageNumber: number, focus: Rect | undefi
         shown.set({ ...view });
       },
       settle(view) {
+        if (!dequal(view, target)) shown.set(withTiming({ ...view }, GLIDE));
         target = view;
-        shown.set(withTiming({ ...view }, GLIDE));
         setZoom(view.zoom);
       },
     };

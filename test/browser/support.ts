@@ -5,8 +5,6 @@ import { parse } from 'csv-parse/sync';
 
 import { newMark } from '@/features/annotations/rules/marks';
 import { boxes } from '@/features/annotations/rules/shapes';
-import { wordsOfPage } from '@/features/annotations/rules/words';
-import { centreOf } from '@/model/geometry';
 import { saving } from '@/model/records';
 import { App } from '@/tools/driver/App';
 import { serveWebBuild } from '@/tools/driver/serve';
@@ -29,20 +27,6 @@ export class TestApp extends App {
   async open(pdf) {
     await this.import(pdf);
     await this.confirm();
-  }
-
-  /** A word on the page on show. */
-  async word(text, occurrence = 0) {
-    const shown = await this.shownPage();
-    const page = (await this.stored('pages')).find((stored) => stored.page === shown);
-    return wordsOfPage(page).filter((word) => word.text === text)[occurrence];
-  }
-
-  /** Drags from word to word. One word is a tap. */
-  async touchWords(...texts) {
-    await this.touch(
-      ...(await Promise.all(texts.map(async (text) => centreOf(await this.word(text))))),
-    );
   }
 
   expectMarks(...labels) {

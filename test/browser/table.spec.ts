@@ -236,6 +236,10 @@ test('a 300-row report with every column cuts nothing off, splits no row and esc
   await expect(unticked).toHaveCount(8);
   while (await unticked.count()) await unticked.first().tap();
 
+  expect(
+    await page.getByTestId('table-row').count(),
+    'rows drawn by the covered Table',
+  ).toBeLessThan(60);
   const pages = await printed(context, (await app.share('PDF report')).bytes);
   for (let index = 0; index < 300; index++) {
     expect(pages.find(({ text }) => text.includes(`<b>A${index}a`))?.text).toContain(`Z${index}z`);

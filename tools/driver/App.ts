@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import type { FileChooser, Locator, Page } from '@playwright/test';
 
-import type { Point } from '@/model/geometry';
+import { type Word, wordsOfPage } from '@/features/annotations/rules/words';
+import { centreOf, type Point } from '@/model/geometry';
 import type { Changes, RecordKind, RecordOf } from '@/model/records';
 
 import { Fingers } from './Fingers';
@@ -102,6 +103,20 @@ export class App {
   /** Drags a finger through page points. One point is a tap. */
   async touch(...path: Point[]): Promise<void> {
     await this.fingers.drag(await this.onScreen(path));
+  }
+
+  /** A word on the page on show. */
+  async word(text: string, occurrence: number = 0): Promise<Word> {
+    const shown = await this.shownPage();
+    const words = (await this.stored('pages'))
+      .filter(({ page }) => page === shown)
+      .flatMap(wordsOfPage);
+    return words.filter((word) => word.text === text)[occurrence];
+  }
+
+  /** Drags from word to word. One word is a tap. */
+  async touchWords(...texts: string[]): Promise<void> {
+    await this.touch(...(await Promise.all(texts.map((text) => this.word(text)))).map(centreOf));
   }
 
   async share(format: string): Promise<{ name: string; bytes: Buffer }> {
