@@ -4,7 +4,7 @@ import { z } from 'zod';
  * One run of text on a baseline, in page points. A wide gap starts a new run, so a margin number,
  * a revision star and each column of dual dialogue are lines of their own.
  */
-export const textLineSchema = z.object({
+const textLineSchema = z.object({
   text: z.string(),
   x: z.number(),
   /** The top of the line. */

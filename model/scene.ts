@@ -24,7 +24,7 @@ export const sceneFieldsSchema = z.object({
 export type SceneFields = z.infer<typeof sceneFieldsSchema>;
 
 /** A reason for the user to look at a scene, in plain words. */
-export const doubtSchema = z.object({
+const doubtSchema = z.object({
   kind: z.enum([
     'numberGap',
     'numberRepeat',

@@ -6,16 +6,12 @@ import type { NumberStyle } from '@/model/numberText';
 import type { Settings } from '@/model/settings';
 import { requiredContext } from '@/utils/requiredContext';
 
-import type { Catalog, Workspace } from './workspace';
+import type { Workspace } from './workspace';
 
 export const [WorkspaceContext, useWorkspace] = requiredContext<Workspace>('Workspace');
 
-export function useCatalog<T>(select: (catalog: Catalog) => T): T {
-  return useStore(useWorkspace().catalog, select);
-}
-
 export function useSettings(): Settings {
-  return useCatalog(({ settings }) => settings);
+  return useStore(useWorkspace().catalog, ({ settings }) => settings);
 }
 
 const decimalSeparator = getLocales()[0].decimalSeparator === ',' ? ',' : '.';

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 /** Gives canned lines for any file. A page with no lines is a scan. */
-export function cannedPdfEngine(pages) {
+function cannedPdfEngine(pages) {
   return {
     open: async () => ({ pageCount: pages.length }),
     getTextLines: async (page) => pages[page - 1].lines,
@@ -12,7 +12,7 @@ export function cannedPdfEngine(pages) {
   };
 }
 
-export function recordingReporter() {
+function recordingReporter() {
   const errors = [];
   return { errors, setEnabled() {}, captureError: (error) => void errors.push(error) };
 }

@@ -10,7 +10,7 @@ const MARKS = [
   ['Set Dressing', 'Underline', 'Lobster', 'pump,', '340'],
   ['VFX', 'Highlight', 'new', 'bridge,', '6500'],
   ['Set Dressing', 'Highlight', 'kerosene', 'heater', '45'],
-  ['Makeup/Hair', 'Highlight', 'burn', 'scar', '220'],
+  ['Makeup/Hair', 'Highlight', 'burn', 'scar', '220', 'Silicone piece, one for each day'],
   ['Props', 'Highlight', 'brass', 'punch', '60'],
   ['Wardrobe', 'Highlight', 'yellow', 'oilskin', '180'],
 ];
@@ -30,17 +30,17 @@ async function main(): Promise<void> {
   await app.control('Confirm').waitFor();
   await shoot('review');
   await app.confirm();
-  for (const [category, tool, first, last, cost] of MARKS) {
+  for (const [category, tool, first, last, cost, note = ''] of MARKS) {
     await app.chooseCategory(category);
     await app.tap(tool);
     await app.touchWords(first, last);
     await app.touchWords(first);
-    await app.fill({ 'Unit cost': cost });
+    await app.fill({ Note: note, 'Unit cost': cost });
     await app.tap('Close');
   }
   await shoot('script');
   await app.touchWords('scar');
-  await app.fill({ Note: 'Silicone piece, in every scene of Maya’s' });
+
   await shoot('sheet');
   await app.tap('Table');
   await app.tap('Group');

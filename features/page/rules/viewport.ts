@@ -14,7 +14,7 @@ export interface Viewport extends Point {
   zoom: number;
 }
 
-export const MAX_ZOOM = 6;
+const MAX_ZOOM = 6;
 export const AT_REST: Viewport = { x: 0, y: 0, zoom: 1 };
 
 /** A stage too low for the whole page, as on a phone held sideways, shows it at this scale. */

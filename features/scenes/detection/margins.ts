@@ -36,6 +36,7 @@ function leftLength({ lines, text, page }: Row, layout: Layout): number {
     const bare = bareNumber(first.text);
     if (isSceneNumber(bare) || (isInMargin && mayBeNumber(bare))) return first.text.length + 1;
   }
+  if (!/\d/.test(text)) return 0;
   return (GLUED.exec(text) ?? LEADING.exec(text))?.[0].length ?? 0;
 }
 

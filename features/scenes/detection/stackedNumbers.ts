@@ -12,10 +12,11 @@ const NUMBER_LAST = new RegExp(
   `^(\\p{L}+):? (?:(?:SCENES?|SC\\.?) )?\\(?(${SCENE_NUMBER})\\)?\\.?$`,
   'u',
 );
+const STARTS_AS_PIECE = new RegExp(`^(?:${RANGE_WORD}|\\S*\\d)`);
 const JOINS = new RegExp(`${RANGE_WORD}\\n|\\n${RANGE_WORD}`);
 
 function pieceOf(row: Row | undefined): { piece: string; word?: string } | undefined {
-  if (!row || row.text.length > 50) return undefined;
+  if (!row || row.text.length > 50 || !STARTS_AS_PIECE.test(row.text)) return undefined;
   const [, piece, word] = STACKED.exec(row.text.replace(/^(.+) \1$/, '$1')) ?? [];
   return piece && (!word || saysOmitted(word)) ? { piece, word } : undefined;
 }
@@ -56,7 +57,7 @@ export function withNeighbouringNumbers(
 ): SplitRow {
   const { row, body, left, right } = split;
   if (!findKeyword(body)) {
-    const [, word, number] = (!left && NUMBER_LAST.exec(body)) || [];
+    const [, word, number] = (!left && /\d/.test(body) && NUMBER_LAST.exec(body)) || [];
     return word && saysOmitted(word)
       ? { ...split, body: word, left: number }
       : withStackedRange(split, index, rows);
