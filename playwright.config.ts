@@ -12,6 +12,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
+    // A quarter of the pixels to draw. The tests that look at pixels ask for more.
+    deviceScaleFactor: 1,
     launchOptions: chromiumOptions(),
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

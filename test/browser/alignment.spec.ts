@@ -2,6 +2,8 @@ import { centreOf } from '@/model/geometry';
 
 import { casePdf, expect, test } from './support';
 
+test.use({ deviceScaleFactor: 2 });
+
 /** How far the mark's edges are from the ink in and just around it, in page points. */
 function marginsAroundInk(mark, pageWidth) {
   const canvas = document.querySelector('canvas');

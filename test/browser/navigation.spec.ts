@@ -28,7 +28,7 @@ test('in Select a double tap zooms sharply, a drag pans, and a swipe turns only 
   await doubleTap();
   const zoomed = await pageBox(app);
   expect(zoomed.zoom).toBeCloseTo(2.5);
-  await expect(page.locator('canvas')).toHaveJSProperty('width', 390 * 2.5 * 2);
+  await expect(page.locator('canvas')).toHaveJSProperty('width', 390 * 2.5);
 
   await app.fingers.drag(SWIPE_LEFT);
   expect((await pageBox(app)).x).toBeLessThan(zoomed.x - 200);

@@ -2,6 +2,8 @@ import { act, render } from '@testing-library/react-native';
 
 import { NativePage } from '@/features/core/pdf/device/NativePage';
 
+jest.useFakeTimers();
+
 const mockView = { renders: [], setPage: jest.fn() };
 
 jest.mock('react-native-pdf', () => {
@@ -30,6 +32,7 @@ test('pages turn by command once the file has loaded, and no prop of the native 
   expect(mockView.setPage).not.toHaveBeenCalled();
   act(() => mockView.renders[0].onLoadComplete());
   rerender(at(4, 780));
+  act(() => jest.runOnlyPendingTimers());
   expect(mockView.setPage.mock.calls).toEqual([[3], [4]]);
   expect(mockView.renders).toHaveLength(1);
 });
