@@ -6,6 +6,7 @@ import { ColorDot } from '../ColorDot';
 import { Icon } from '../Icon';
 import { ask, type Option } from '../overlays/questions';
 import { Text } from '../Text';
+import { FieldLabel } from './FieldLabel';
 
 interface Props<T> {
   label: string;
@@ -18,9 +19,7 @@ interface Props<T> {
 export function ChoiceChips<T>({ label, options, value, onChange }: Props<T>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label}>
-      <Text variant="label" aria-hidden>
-        {label}
-      </Text>
+      <FieldLabel label={label} />
       <ChipGroup>
         {options.map(({ value: option, ...chip }) => (
           <Chip
@@ -51,11 +50,7 @@ export function ChoiceField<T>({
   }
   return (
     <View className="gap-1">
-      {!hideLabel && (
-        <Text variant="label" aria-hidden numberOfLines={1}>
-          {label}
-        </Text>
-      )}
+      {!hideLabel && <FieldLabel label={label} />}
       <Pressable
         role="button"
         aria-label={`${label}: ${current?.label ?? 'None'}`}

@@ -8,6 +8,7 @@ import { usePalette } from '@/theme/usePalette';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { FieldLabel } from './FieldLabel';
 
 export const InSheetContext = createContext(false);
 
@@ -40,11 +41,7 @@ export function TextField({
   const isInSheet = use(InSheetContext);
   return (
     <View className="gap-1">
-      {!hideLabel && (
-        <Text variant="label" aria-hidden numberOfLines={1}>
-          {label}
-        </Text>
-      )}
+      {!hideLabel && <FieldLabel label={label} />}
       <TextInput
         dense
         mode="outlined"
