@@ -10,7 +10,7 @@ import { wordsOfPage } from '@/features/annotations/rules/words';
 import type { PageHandlers, PageTouch } from '@/features/page/rules/pageGestures';
 import type { ProjectStore } from '@/features/project/projectStore';
 import type { Annotation } from '@/model/annotation';
-import { isWithin, type Point } from '@/model/geometry';
+import { centreOf, isWithin, type Point } from '@/model/geometry';
 import type { PageText } from '@/model/pageText';
 import { saving } from '@/model/records';
 import type { Tool } from '@/model/settings';
@@ -90,8 +90,7 @@ export function markingHandlers(desk: Desk): PageHandlers {
         : undefined;
     // A tap that finds a word is judged where it lands on that word, so the line beside a mark can be marked.
     const hit = word
-      ? (markAt(marks, point, 0, selectedId) ??
-        markAt(marks, { x: word.x + word.w / 2, y: word.y + word.h / 2 }, 0, selectedId))
+      ? (markAt(marks, point, 0, selectedId) ?? markAt(marks, centreOf(word), 0, selectedId))
       : (markAt(marks, point, AIM.on / scale, selectedId) ??
         markAt(marks, point, (tool === 'textNote' ? AIM.word : AIM.near) / scale, selectedId));
     if (!hit && place && word) commit(addLabel(place), newMark(place, selectionOf([word])));
